@@ -1,0 +1,3 @@
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
