@@ -1,0 +1,50 @@
+const sharedColors = {
+  accent: '#ffeb3b',
+  onAccent: '#1f1f1f',
+  danger: '#d32f2f',
+  onDanger: '#ffffff',
+  leaf: '#7cb342',
+};
+
+const PALETTES = {
+  dark: {
+    ...sharedColors,
+    isDark: true,
+    background: '#1f1f1f',
+    contour: '#2a2a2a',
+    surface: '#272829',
+    divider: '#353638',
+    track: '#3f4042',
+    outline: '#77797c',
+    text: '#ffffff',
+    secondaryText: '#a9abae',
+    accentText: '#ffeb3b',
+    accentTint: '#3a3820',
+    dangerText: '#ff8a80',
+    dangerTint: '#402828',
+    keyboard: '#1f1f1f',
+    key: '#3a3b3d',
+    functionKey: '#2c2d2f',
+  },
+  light: {
+    ...sharedColors,
+    isDark: false,
+    background: '#f7f6f1',
+    contour: '#eae8df',
+    surface: '#ffffff',
+    divider: '#ebe9e1',
+    track: '#e0ded4',
+    outline: '#8b8c86',
+    text: '#1f1f1f',
+    secondaryText: '#62635f',
+    accentText: '#6b5e00',
+    accentTint: '#fff8bf',
+    dangerText: '#b3261e',
+    dangerTint: '#fde7e4',
+    keyboard: '#ebe9e1',
+    key: '#ffffff',
+    functionKey: '#d9d7cd',
+  },
+};
+
+export default PALETTES;
