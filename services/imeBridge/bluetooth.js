@@ -1,0 +1,126 @@
+import {
+  createReport,
+  RELEASE_REPORT,
+  REPORT_DESCRIPTOR,
+} from '../bluetooth/hidKeyboard.js';
+
+// Earlier versions grant Bluetooth access at installation.
+const RUNTIME_PERMISSION_API_LEVEL = 31;
+const RUNTIME_PERMISSIONS = [
+  'android.permission.BLUETOOTH_CONNECT',
+  'android.permission.BLUETOOTH_ADVERTISE',
+];
+
+const DISCOVERABLE_SECONDS = 120;
+const REPORT_INTERVAL_MS = 10;
+const RELEASE_DELAYS_MS = [REPORT_INTERVAL_MS, 40, 120];
+
+function getStateName(nativeState, hasPermission, activeHost) {
+  if (!nativeState.isSupported) {
+    return 'unsupported';
+  }
+  if (!hasPermission) {
+    return 'permission-denied';
+  }
+  if (!nativeState.isEnabled) {
+    return 'off';
+  }
+  if (!nativeState.isRegistered) {
+    return 'unregistered';
+  }
+  return activeHost?.connection ?? 'no-host';
+}
+
+/** `imeBridge.bt`: the phone as a Bluetooth HID keyboard. */
+export function createBluetoothBridge({bluetoothModule, permissions}) {
+  let lastTask = Promise.resolve();
+
+  /** Nothing comes between a key's press and its release, not even unregistering. */
+  function enqueueTask(task) {
+    lastTask = lastTask.then(task, task);
+    return lastTask;
+  }
+
+  /**
+   * `state` is 'unsupported', 'permission-denied', 'off', 'unregistered',
+   * 'no-host', 'connecting' or 'connected'. `hosts` are the paired devices, as
+   * `{address, name, kind: 'computer' | 'phone' | 'other', connection}`.
+   */
+  async function getStatus() {
+    const nativeState = await bluetoothModule.getState();
+    const {apiLevel, isEnabled, isProfileConnected, phoneName, hosts} =
+      nativeState;
+    const hasPermission =
+      apiLevel < RUNTIME_PERMISSION_API_LEVEL ||
+      (await permissions.hasPermissions(RUNTIME_PERMISSIONS));
+    const activeHost =
+      hosts.find(host => host.connection !== 'disconnected') ?? null;
+    return {
+      state: getStateName(nativeState, hasPermission, activeHost),
+      isEnabled,
+      isProfileConnected,
+      phoneName,
+      hosts,
+      activeHost,
+    };
+  }
+
+  /** Calls `listener` whenever `getStatus` may have a new result. */
+  function subscribeToState(listener) {
+    const subscription = bluetoothModule.addListener('btState', listener);
+    return () => subscription.remove();
+  }
+
+  function sendReport(report, delayMs) {
+    return bluetoothModule.sendReport(report, delayMs).catch(() => false);
+  }
+
+  async function releaseKeys() {
+    for (const delayMs of RELEASE_DELAYS_MS) {
+      if (await sendReport(RELEASE_REPORT, delayMs)) {
+        return true;
+      }
+    }
+    return false;
+  }
+
+  async function sendKeystroke(code, modifiers) {
+    const report = createReport(code, modifiers);
+    if (!(await sendReport(report, REPORT_INTERVAL_MS))) {
+      return false;
+    }
+    const wasReleased = await releaseKeys();
+    if (!wasReleased) {
+      // The host repeats a pressed key until the connection ends.
+      await bluetoothModule.disconnectHost();
+    }
+    return wasReleased;
+  }
+
+  /**
+   * Presses and releases the key with the HID usage `code`, after all earlier
+   * keys. Resolves false if that failed.
+   */
+  function sendKey(code, modifiers = 0) {
+    return enqueueTask(() => sendKeystroke(code, modifiers)).catch(() => false);
+  }
+
+  return {
+    getStatus,
+    subscribeToState,
+    sendKey,
+    requestPermission: () =>
+      permissions.requestPermissions(RUNTIME_PERMISSIONS),
+    openAppSettings: () => permissions.openAppSettings(),
+    requestEnable: () => bluetoothModule.requestEnable(),
+    openSettings: () => bluetoothModule.openSettings(),
+    registerKeyboard: () =>
+      enqueueTask(() => bluetoothModule.registerKeyboard(REPORT_DESCRIPTOR)),
+    unregisterKeyboard: () =>
+      enqueueTask(() => bluetoothModule.unregisterKeyboard()),
+    /** Resolves the seconds for which hosts can find the phone; 0 if the user declines. */
+    pairHost: () => bluetoothModule.requestDiscoverable(DISCOVERABLE_SECONDS),
+    connectHost: address => bluetoothModule.connectHost(address),
+    disconnectHost: () => bluetoothModule.disconnectHost(),
+  };
+}
