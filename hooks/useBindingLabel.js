@@ -18,7 +18,7 @@ function formatKey(key, t) {
  * `profile`, keys are named as printed on that phone; omit it for the output of
  * getSelectionHints, which is already so named.
  */
-export function useBindingLabel(profile) {
+export default function useBindingLabel(profile) {
   const {t} = useTranslation('keys');
 
   return useCallback(
