@@ -61,6 +61,10 @@ export function createFakeAccessibilityModule() {
     return true;
   }
 
+  async function discardSnapshot() {
+    latestSnapshot = null;
+  }
+
   function addListener(eventName, listener) {
     const remove = store.subscribe((current, previous) => {
       const hasChanged = isServiceBound(current) !== isServiceBound(previous);
@@ -77,6 +81,7 @@ export function createFakeAccessibilityModule() {
     openAppInfo: async () => store.setState({isAppInfoOpen: true}),
     getWindowSnapshot,
     clickNode,
+    discardSnapshot,
     addListener,
     simulator: {store},
   };

@@ -4,8 +4,8 @@ import {describeReport} from './bluetooth/describeReport.js';
 const HID_DEVICE_API_LEVEL = 28;
 
 export const SAMPLE_HOSTS = [
-  {address: '00:00:5E:00:53:01', name: 'Living Room TV', kind: 'other'},
-  {address: '00:00:5E:00:53:02', name: '小柚的筆電', kind: 'computer'},
+  {address: '00:00:5E:00:53:01', name: 'Living Room TV', deviceClass: 0x43c},
+  {address: '00:00:5E:00:53:02', name: '小柚的筆電', deviceClass: 0x10c},
 ];
 
 const DISCONNECTED = {connection: 'disconnected', hostAddress: null};
@@ -39,7 +39,7 @@ function toNativeState(state) {
     isProfileConnected: state.hasHidProfile && state.isEnabled,
     isRegistered,
     phoneName: 'Titan 2',
-    hosts: state.pairedHosts.map(host => ({
+    devices: state.pairedHosts.map(host => ({
       ...host,
       connection:
         isRegistered && host.address === state.hostAddress
@@ -88,10 +88,10 @@ export function createFakeBluetoothModule() {
     }));
   }
 
-  async function requestDiscoverable(seconds) {
+  async function requestDiscoverable() {
     const {acceptsPrompts} = store.getState();
     store.setState({isDiscoverable: acceptsPrompts});
-    return acceptsPrompts ? seconds : 0;
+    return acceptsPrompts;
   }
 
   async function connectHost(hostAddress) {

@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {DISCOVERABLE_SECONDS} from '../imeBridge/bluetooth.js';
 
 export const REGISTRATION_TIMEOUT_MS = 5000;
 
@@ -142,14 +143,14 @@ export function createHostConnection({bt}) {
   }
 
   async function startPairing() {
-    const discoverableSeconds = await bt.pairHost();
+    const isAccepted = await bt.pairHost();
     stopPairing();
     const {mode, status} = store.getState();
     const isWaitingForHost =
       mode === 'phoneAsKeyboard' && status?.state !== 'connected';
-    if (discoverableSeconds > 0 && isWaitingForHost) {
+    if (isAccepted && isWaitingForHost) {
       store.setState({isDiscoverable: true});
-      discoverableTimer = setTimeout(stopPairing, discoverableSeconds * 1000);
+      discoverableTimer = setTimeout(stopPairing, DISCOVERABLE_SECONDS * 1000);
     }
   }
 

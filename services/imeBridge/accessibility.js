@@ -32,12 +32,7 @@ export function createAccessibilityBridge({accessibilityModule, getSessionId}) {
     return null;
   }
 
-  /**
-   * Clicks the current field's send button, at most once. After a result of
-   * false or a rejection, no click is pending.
-   */
-  async function tapSend() {
-    const sessionId = getSessionId();
+  async function clickSendButton(sessionId) {
     const button = await waitForSendButton(sessionId);
     if (!button) {
       return false;
@@ -48,6 +43,19 @@ export function createAccessibilityBridge({accessibilityModule, getSessionId}) {
       button.nodeIndex,
       CALL_TIMEOUT_MS,
     );
+  }
+
+  /**
+   * Clicks the current field's send button, at most once. After a result of
+   * false or a rejection, no click is pending.
+   */
+  async function tapSend() {
+    try {
+      return await clickSendButton(getSessionId());
+    } finally {
+      // A failure here must not make a completed click look like a failed one.
+      accessibilityModule.discardSnapshot().catch(() => {});
+    }
   }
 
   /** Calls `listener` when Android binds or unbinds the service. */

@@ -3,6 +3,7 @@ import {
   RELEASE_REPORT,
   REPORT_DESCRIPTOR,
 } from '../bluetooth/hidKeyboard.js';
+import {listHosts} from '../bluetooth/listHosts.js';
 
 // Earlier versions grant Bluetooth access at installation.
 const RUNTIME_PERMISSION_API_LEVEL = 31;
@@ -11,7 +12,7 @@ const RUNTIME_PERMISSIONS = [
   'android.permission.BLUETOOTH_ADVERTISE',
 ];
 
-const DISCOVERABLE_SECONDS = 120;
+export const DISCOVERABLE_SECONDS = 120;
 const REPORT_INTERVAL_MS = 10;
 const RELEASE_DELAYS_MS = [REPORT_INTERVAL_MS, 40, 120];
 
@@ -43,13 +44,13 @@ export function createBluetoothBridge({bluetoothModule, permissions}) {
 
   /**
    * `state` is 'unsupported', 'permission-denied', 'off', 'unregistered',
-   * 'no-host', 'connecting' or 'connected'. `hosts` are the paired devices, as
-   * `{address, name, kind: 'computer' | 'phone' | 'other', connection}`.
+   * 'no-host', 'connecting' or 'connected'. `activeHost` is the member of
+   * `hosts` that is connecting or connected, or null.
    */
   async function getStatus() {
     const nativeState = await bluetoothModule.getState();
-    const {apiLevel, isEnabled, isProfileConnected, phoneName, hosts} =
-      nativeState;
+    const {apiLevel, isEnabled, isProfileConnected, phoneName} = nativeState;
+    const hosts = listHosts(nativeState.devices);
     const hasPermission =
       apiLevel < RUNTIME_PERMISSION_API_LEVEL ||
       (await permissions.hasPermissions(RUNTIME_PERMISSIONS));
@@ -118,7 +119,7 @@ export function createBluetoothBridge({bluetoothModule, permissions}) {
       enqueueTask(() => bluetoothModule.registerKeyboard(REPORT_DESCRIPTOR)),
     unregisterKeyboard: () =>
       enqueueTask(() => bluetoothModule.unregisterKeyboard()),
-    /** Resolves the seconds for which hosts can find the phone; 0 if the user declines. */
+    /** Lets hosts find the phone. Resolves false if the user declines. */
     pairHost: () => bluetoothModule.requestDiscoverable(DISCOVERABLE_SECONDS),
     connectHost: address => bluetoothModule.connectHost(address),
     disconnectHost: () => bluetoothModule.disconnectHost(),
