@@ -1,0 +1,87 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {PILL_RADIUS} from '../../assets/constants/dimensions.js';
+import AppTextInput from '../../components/AppTextInput.js';
+import Banner from '../../components/Banner.js';
+import IconButton from '../../components/IconButton.js';
+import Section from '../../components/Section.js';
+import useImeProblem from '../../hooks/useImeProblem.js';
+import useTheme from '../../hooks/useTheme.js';
+import useInputState from '../../store/useInputState.js';
+import useSettings from '../../store/useSettings.js';
+import ChatBubble from './ChatBubble.js';
+
+const VISIBLE_MESSAGE_COUNT = 2;
+
+function getGreetingKey({isShiftEnterOn, hasHardwareKeyboard}) {
+  if (!isShiftEnterOn) {
+    return 'chat.offGreeting';
+  }
+  return hasHardwareKeyboard ? 'chat.greeting' : 'chat.softGreeting';
+}
+
+/** Its field has the send action and its button a send label, so both paths work here. */
+export default function PracticeChat() {
+  const {t} = useTranslation('quickSend');
+  const colors = useTheme();
+  const imeProblem = useImeProblem();
+  const isShiftEnterOn = useSettings(state => state.shiftEnterSend);
+  const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
+  const [draft, setDraft] = useState('');
+  const [messages, setMessages] = useState([]);
+
+  function sendMessage(text) {
+    if (text.trim() !== '') {
+      setMessages(sent => [...sent, text].slice(-VISIBLE_MESSAGE_COUNT));
+      setDraft('');
+    }
+  }
+
+  return (
+    <Section title={t('chat.title')} isPadded>
+      {imeProblem && <Banner icon="keyboard" {...imeProblem} />}
+      <View aria-live="polite" style={styles.messages}>
+        <ChatBubble
+          text={t(getGreetingKey({isShiftEnterOn, hasHardwareKeyboard}))}
+        />
+        {messages.map((text, index) => (
+          <ChatBubble key={index} text={text} isOutgoing />
+        ))}
+      </View>
+      <View style={styles.composer}>
+        <AppTextInput
+          aria-label={t('chat.field')}
+          placeholder={t('chat.field')}
+          value={draft}
+          onChangeText={setDraft}
+          enterKeyHint="send"
+          submitBehavior="submit"
+          onSubmitEditing={event => sendMessage(event.nativeEvent.text)}
+          style={[styles.input, {borderColor: colors.outline}]}
+        />
+        <IconButton
+          icon="send"
+          size={22}
+          color="onAccent"
+          label={t('chat.send')}
+          disabled={draft.trim() === ''}
+          onPress={() => sendMessage(draft)}
+          style={{backgroundColor: colors.accent}}
+        />
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Three one-line bubbles fit, so sending does not push the field under the keyboard.
+  messages: {gap: 6, minHeight: 123},
+  composer: {alignItems: 'center', flexDirection: 'row', gap: 8},
+  input: {
+    borderRadius: PILL_RADIUS,
+    borderWidth: 1,
+    flex: 1,
+    paddingHorizontal: 18,
+  },
+});

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import Card from '../../components/Card.js';
+import Screen from '../../components/Screen.js';
+import SettingSwitch from '../../components/SettingSwitch.js';
+import useSettings from '../../store/useSettings.js';
+import useSystemStatus from '../../store/useSystemStatus.js';
+import PermissionCard from './PermissionCard.js';
+import PracticeChat from './PracticeChat.js';
+
+function getAutoTapDescriptionKey({isGranted, isShiftEnterOn}) {
+  if (!isGranted) {
+    return 'autoTap.needsPermission';
+  }
+  return isShiftEnterOn ? 'autoTap.description' : 'autoTap.needsShiftEnter';
+}
+
+export default function QuickSendScreen() {
+  const {t} = useTranslation('quickSend');
+  const isGranted = useSystemStatus(state => state.isAccessibilityGranted);
+  const isShiftEnterOn = useSettings(state => state.shiftEnterSend);
+
+  return (
+    <Screen title={t('title')}>
+      <Card>
+        <SettingSwitch
+          settingKey="shiftEnterSend"
+          title={t('shiftEnter.title')}
+          description={t('shiftEnter.description')}
+        />
+        <SettingSwitch
+          settingKey="autoTapSend"
+          title={t('autoTap.title')}
+          description={t(getAutoTapDescriptionKey({isGranted, isShiftEnterOn}))}
+          disabled={!isGranted}
+        />
+      </Card>
+      <PermissionCard isGranted={isGranted} />
+      <PracticeChat />
+    </Screen>
+  );
+}
