@@ -1,0 +1,70 @@
+// SQLite and AsyncStorage share no transaction. A restore therefore fills
+// staging tables, saves the old settings in RestoreJournal, writes the new
+// settings, and then swaps the tables and clears the journal in one
+// transaction. A journal row that is still there marks an unfinished restore.
+//
+// The keyboard's start-up imports this module, so it imports no parser.
+
+import {
+  BIGRAM_TABLE,
+  CLIP_ENTRY_TABLE,
+  USER_WORD_TABLE,
+} from '../database/tables.js';
+import {parseSettings} from '../settings/schema.js';
+
+const RESTORED_TABLES = [USER_WORD_TABLE, BIGRAM_TABLE, CLIP_ENTRY_TABLE];
+
+function getStagingName(table) {
+  return `Staging${table.name}`;
+}
+
+/** Creates an empty table with the definition of `table`, and returns its descriptor. */
+export function createStagingTable(userDatabase, table) {
+  const name = getStagingName(table);
+  const [{sql}] = userDatabase.getAllSync(
+    'SELECT sql FROM sqlite_schema WHERE name = ?',
+    [table.name],
+  );
+  userDatabase.execSync(sql.replace(table.name, name));
+  return {...table, name};
+}
+
+/** Replaces the settings with `nextSettings`, and each table with its staging table. */
+export async function commitRestore({userDatabase, settings}, nextSettings) {
+  userDatabase.runSync('INSERT INTO RestoreJournal VALUES (?)', [
+    JSON.stringify(settings.store.getState()),
+  ]);
+  await settings.replaceAll(nextSettings);
+  userDatabase.withTransactionSync(() => {
+    for (const table of RESTORED_TABLES) {
+      userDatabase.execSync(`DROP TABLE ${table.name}`);
+      userDatabase.execSync(
+        `ALTER TABLE ${getStagingName(table)} RENAME TO ${table.name}`,
+      );
+    }
+    userDatabase.execSync('DELETE FROM RestoreJournal');
+  });
+}
+
+/**
+ * Undoes a restore that failed or whose process died; otherwise does nothing.
+ * Never rejects. Resolves false if the next start has to try again.
+ */
+export async function rollBackRestore({userDatabase, settings}) {
+  try {
+    const [journal] = userDatabase.getAllSync('SELECT * FROM RestoreJournal');
+    if (journal) {
+      const previousSettings = JSON.parse(journal.previousSettings);
+      if (!(await settings.update(parseSettings(previousSettings)))) {
+        return false;
+      }
+      userDatabase.execSync('DELETE FROM RestoreJournal');
+    }
+    for (const table of RESTORED_TABLES) {
+      userDatabase.execSync(`DROP TABLE IF EXISTS ${getStagingName(table)}`);
+    }
+    return true;
+  } catch {
+    return false;
+  }
+}

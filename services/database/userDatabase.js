@@ -1,0 +1,118 @@
+import {migrateDatabase} from './migrations.js';
+import {isCorruptionError} from './sqliteErrors.js';
+import {runTransaction} from './transaction.js';
+
+// With WAL and NORMAL, a commit does not wait for fsync. secure_delete
+// overwrites the content of deleted words and clips.
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = NORMAL;
+  PRAGMA secure_delete = ON;`;
+
+function prepareConnection(connection) {
+  try {
+    connection.execSync(CONNECTION_PRAGMAS);
+    migrateDatabase(connection);
+    return connection;
+  } catch (error) {
+    connection.closeSync();
+    throw error;
+  }
+}
+
+/**
+ * Opens the database of UserWord, Bigram and ClipEntry. Never rejects: a file
+ * found corrupt, now or by a later statement, is quarantined and replaced by an
+ * empty one, and if no file can be opened the data lives in memory.
+ */
+export async function openUserDatabase({userDatabaseFile, notices}) {
+  const resetListeners = new Set();
+  let connection;
+  let isInMemory = false;
+
+  function openInMemory() {
+    connection = prepareConnection(userDatabaseFile.openInMemory());
+    isInMemory = true;
+    notices.show('userDatabaseUnavailable');
+  }
+
+  function replaceCorruptFile() {
+    try {
+      connection?.closeSync();
+      userDatabaseFile.quarantine();
+      connection = prepareConnection(userDatabaseFile.open());
+      notices.show('userDatabaseReset');
+    } catch {
+      openInMemory();
+    }
+  }
+
+  function recoverFromError(error, failedConnection) {
+    if (isCorruptionError(error) && failedConnection === connection) {
+      replaceCorruptFile();
+      // Deferred, because the failed statement's caller may be a listener.
+      Promise.resolve().then(() =>
+        resetListeners.forEach(listener => listener()),
+      );
+    }
+  }
+
+  function withRecovery(operation) {
+    const usedConnection = connection;
+    try {
+      return operation();
+    } catch (error) {
+      recoverFromError(error, usedConnection);
+      throw error;
+    }
+  }
+
+  async function getAllAsync(sql, parameters = []) {
+    const usedConnection = connection;
+    try {
+      return await connection.getAllAsync(sql, parameters);
+    } catch (error) {
+      recoverFromError(error, usedConnection);
+      throw error;
+    }
+  }
+
+  /**
+   * Lets pending key events run. A timer cannot do that, because timers stop
+   * while neither the keyboard nor an Activity is shown.
+   */
+  async function yieldToEvents() {
+    await Promise.allSettled([getAllAsync('SELECT 1')]);
+  }
+
+  /** Calls `listener` after a corrupt file was replaced by an empty one. */
+  function subscribeToReset(listener) {
+    resetListeners.add(listener);
+    return () => resetListeners.delete(listener);
+  }
+
+  try {
+    connection = prepareConnection(userDatabaseFile.open());
+  } catch (error) {
+    if (isCorruptionError(error)) {
+      replaceCorruptFile();
+    } else {
+      openInMemory();
+    }
+  }
+
+  return {
+    getAllSync: (sql, parameters = []) =>
+      withRecovery(() => connection.getAllSync(sql, parameters)),
+    runSync: (sql, parameters = []) =>
+      withRecovery(() => connection.runSync(sql, parameters)),
+    execSync: sql => withRecovery(() => connection.execSync(sql)),
+    withTransactionSync: task =>
+      withRecovery(() => runTransaction(connection, task)),
+    closeSync: () => connection.closeSync(),
+    isPersistent: () => !isInMemory,
+    getAllAsync,
+    yieldToEvents,
+    subscribeToReset,
+  };
+}

@@ -1,0 +1,87 @@
+import {forEachChunk} from '../database/chunks.js';
+import {SURNAME_READINGS} from './surnameReadings.js';
+import {countCodePoints, validateHanzi} from './wordSchema.js';
+
+const NEUTRAL_TONE = '˙';
+const MAX_PERSONAL_NAME_LENGTH = 4;
+
+function joinNameParts(...parts) {
+  return parts.join('').replace(/\s/g, '');
+}
+
+/** Returns `[surname, givenName]`; the surname is '' if it cannot be told. */
+function splitName({familyName, middleName, givenName, fullName}) {
+  const surname = joinNameParts(familyName);
+  const personalName = joinNameParts(middleName, givenName);
+  if (surname && personalName) {
+    return [surname, personalName];
+  }
+  // Many contacts hold the whole name in one field.
+  const name = surname || personalName || joinNameParts(fullName);
+  const listedSurname =
+    countCodePoints(name) <= MAX_PERSONAL_NAME_LENGTH &&
+    [name.slice(0, 2), name.slice(0, 1)].find(prefix =>
+      SURNAME_READINGS.has(prefix),
+    );
+  return listedSurname
+    ? [listedSurname, name.slice(listedSurname.length)]
+    : ['', name];
+}
+
+/** A given name has no neutral tone: 子 in 子豪 is ㄗˇ. */
+async function deriveGivenNameReading(givenName, lexicon) {
+  const reading = await lexicon.suggestReading(givenName);
+  if (!reading?.includes(NEUTRAL_TONE)) {
+    return reading;
+  }
+  const characters = Array.from(givenName);
+  const syllables = await Promise.all(
+    reading.split(' ').map(async (syllable, index) => {
+      const alternatives = await lexicon.getCharacterReadings(
+        characters[index],
+      );
+      return (
+        [syllable, ...alternatives].find(
+          candidate => !candidate.endsWith(NEUTRAL_TONE),
+        ) ?? syllable
+      );
+    }),
+  );
+  return syllables.join(' ');
+}
+
+/** Resolves null if the lexicon lacks a character. */
+async function deriveNameReading([surname, givenName], lexicon) {
+  if (!surname) {
+    return lexicon.suggestReading(givenName);
+  }
+  const readings = [
+    SURNAME_READINGS.get(surname) ?? (await lexicon.suggestReading(surname)),
+    givenName && (await deriveGivenNameReading(givenName, lexicon)),
+  ];
+  return readings.includes(null) ? null : readings.join(' ').trim();
+}
+
+/** Turns contacts into words, family name first. Resolves as parseDictionaryFile does. */
+export async function parseContactNames(names, lexicon, checkpoint) {
+  const words = [];
+  const skippedLines = [];
+  await forEachChunk(names, checkpoint, async chunk => {
+    for (const name of chunk) {
+      const nameParts = splitName(name);
+      const hanzi = nameParts.join('');
+      const wordError = validateHanzi(hanzi);
+      const zhuyin =
+        !wordError && (await deriveNameReading(nameParts, lexicon));
+      if (zhuyin) {
+        words.push({hanzi, zhuyin});
+      } else if (hanzi !== '') {
+        skippedLines.push({
+          text: name.fullName ?? hanzi,
+          reason: wordError ?? 'unknownCharacter',
+        });
+      }
+    }
+  });
+  return {words, skippedLines};
+}

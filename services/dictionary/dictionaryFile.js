@@ -1,0 +1,119 @@
+import {forEachChunk} from '../database/chunks.js';
+import {
+  isJsonObject,
+  parseChewingEntries,
+  readChewingEntry,
+} from './formats/chewingJsonFormat.js';
+import {decodeText, splitLines} from './formats/delimitedText.js';
+import {parseImportedReading} from './formats/fields.js';
+import {createGboardReader, GBOARD_ENTRY_NAME} from './formats/gboardFormat.js';
+import {createRimeReader} from './formats/rimeFormat.js';
+import {createTableReader} from './formats/tableFormat.js';
+import {isZipArchive, unpackArchive} from './formats/zipArchive.js';
+import {assertFileSize, MAX_WORD_COUNT} from './limits.js';
+import {UserDataError} from './userDataError.js';
+import {validateHanzi} from './wordSchema.js';
+
+/** McBopomofo and vChewing list words to hide in the format of words to add. */
+const EXCLUSION_FILE_NAME = /exclude-phrases[^/\\]*$/i;
+/** What Big5, UTF-16 without a byte order mark, or binary data decodes to. */
+const UNDECODED_CHARACTER = /[\0\ufffd]/;
+const PREVIEW = /^.{0,60}/su;
+
+async function readText(bytes, checkpoint) {
+  if (!isZipArchive(bytes)) {
+    return decodeText(bytes);
+  }
+  const files = await unpackArchive(bytes, () => checkpoint(0));
+  if (!files.has(GBOARD_ENTRY_NAME)) {
+    throw new UserDataError('unsupportedArchive');
+  }
+  return decodeText(files.get(GBOARD_ENTRY_NAME));
+}
+
+/**
+ * Returns the records of `text` and their reader. `readRecord(record, index)`
+ * returns null for a comment or a header, `{skipReason}` for a bad record, or
+ * `{hanzi, reading, freq?, isReadingOptional?}`.
+ */
+function detectFormat(text) {
+  if (isJsonObject(text)) {
+    return {records: parseChewingEntries(text), readRecord: readChewingEntry};
+  }
+  const lines = splitLines(text, MAX_WORD_COUNT);
+  return {
+    records: lines,
+    readRecord:
+      createGboardReader(lines) ??
+      createRimeReader(lines) ??
+      createTableReader(lines),
+  };
+}
+
+/** Returns `{hanzi, zhuyin, freq}` or `{skipReason}`. A null zhuyin has yet to be derived. */
+function validateRow({skipReason, hanzi, reading, freq, isReadingOptional}) {
+  const wordError = skipReason ?? validateHanzi(hanzi);
+  if (wordError) {
+    return {skipReason: wordError};
+  }
+  const zhuyin = parseImportedReading(reading, hanzi);
+  return zhuyin || isReadingOptional
+    ? {hanzi, zhuyin, freq}
+    : {skipReason: 'invalidReading'};
+}
+
+async function deriveReading(word, lexicon) {
+  if (!lexicon) {
+    throw new UserDataError('lexiconUnavailable');
+  }
+  const zhuyin = await lexicon.suggestReading(word.hanzi);
+  return zhuyin ? {...word, zhuyin} : {skipReason: 'unknownCharacter'};
+}
+
+function getPreview(record) {
+  const text = typeof record === 'string' ? record : JSON.stringify(record);
+  return text.match(PREVIEW)[0].replace(/[\s\p{Cc}]+/gu, ' ');
+}
+
+/**
+ * Parses a dictionary file in any supported format. Resolves `{words,
+ * skippedLines}`, where a skipped line is `{lineNumber, text, reason}` and
+ * `reason` is a key of the `wordErrors` strings.
+ */
+export async function parseDictionaryFile({name, bytes}, lexicon, checkpoint) {
+  assertFileSize(bytes.length);
+  if (EXCLUSION_FILE_NAME.test(name)) {
+    throw new UserDataError('exclusionList');
+  }
+  const text = await readText(bytes, checkpoint);
+  const {records, readRecord} = detectFormat(text);
+  const words = [];
+  const skippedLines = [];
+
+  await forEachChunk(records, checkpoint, async (chunk, startIndex) => {
+    for (const [offset, record] of chunk.entries()) {
+      const row = readRecord(record, startIndex + offset);
+      if (!row) {
+        continue;
+      }
+      let word = validateRow(row);
+      if (word.zhuyin === null) {
+        word = await deriveReading(word, lexicon);
+      }
+      if (word.skipReason) {
+        skippedLines.push({
+          lineNumber: startIndex + offset + 1,
+          text: getPreview(record),
+          reason: word.skipReason,
+        });
+      } else {
+        words.push(word);
+      }
+    }
+  });
+
+  if (words.length <= skippedLines.length && UNDECODED_CHARACTER.test(text)) {
+    throw new UserDataError('unsupportedEncoding');
+  }
+  return {words, skippedLines};
+}

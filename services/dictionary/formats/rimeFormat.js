@@ -1,0 +1,72 @@
+import {parseCount, toFrequency} from './fields.js';
+
+const EXPORT_HEADER = '# Rime user dictionary export';
+const SNAPSHOT_HEADER = '# Rime user dictionary';
+const DEFAULT_COLUMNS = ['text', 'code', 'weight'];
+const SNAPSHOT_COLUMNS = ['code', 'text', 'weight'];
+const YAML_SEARCH_LINE_COUNT = 1000;
+
+/** `columns:` and its list, in YAML's block or flow style. */
+const COLUMNS_DECLARATION = /^columns:.*(\n([ \t-].*)?$)*/m;
+const COLUMN_NAME = /\b(text|code|weight|stem)\b/g;
+/** A snapshot's statistics are `c=<commit count> d=… t=…`. */
+const COMMIT_COUNT = /^c=(\S+).*/;
+
+function describeYamlFile(lines) {
+  const endIndex = lines
+    .slice(0, YAML_SEARCH_LINE_COUNT)
+    .findIndex(line => line.trim() === '...');
+  const yaml = lines
+    .slice(0, endIndex + 1)
+    .join('\n')
+    .replace(/#.*/g, '');
+  if (!/^name:/m.test(yaml)) {
+    return null;
+  }
+  return {
+    columns:
+      yaml.match(COLUMNS_DECLARATION)?.[0].match(COLUMN_NAME) ??
+      DEFAULT_COLUMNS,
+    firstRowIndex: endIndex + 1,
+  };
+}
+
+function describeFile(lines) {
+  // EXPORT_HEADER starts with SNAPSHOT_HEADER.
+  if (lines[0].startsWith(EXPORT_HEADER)) {
+    return {columns: DEFAULT_COLUMNS, firstRowIndex: 1};
+  }
+  if (lines[0].startsWith(SNAPSHOT_HEADER)) {
+    return {columns: SNAPSHOT_COLUMNS, firstRowIndex: 1};
+  }
+  return describeYamlFile(lines);
+}
+
+/** Returns the reader of a Rime snapshot, export or dict.yaml, or null for any other file. */
+export function createRimeReader(lines) {
+  const file = describeFile(lines);
+  if (!file) {
+    return null;
+  }
+  let areCommentsEnabled = true;
+
+  return function readLine(line, index) {
+    if (index < file.firstRowIndex || line.trim() === '') {
+      return null;
+    }
+    if (areCommentsEnabled && line.startsWith('#')) {
+      areCommentsEnabled = line !== '# no comment';
+      return null;
+    }
+    const fields = line.split('\t');
+    const [hanzi, reading, weight] = DEFAULT_COLUMNS.map(
+      column => fields[file.columns.indexOf(column)]?.trim() ?? '',
+    );
+    const count = parseCount(weight.replace(COMMIT_COUNT, '$1'));
+    if (count < 0) {
+      return {skipReason: 'deletedWord'};
+    }
+    const freq = toFrequency(count, {isForeign: true}) ?? 1;
+    return {hanzi, reading, freq, isReadingOptional: true};
+  };
+}
