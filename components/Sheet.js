@@ -26,6 +26,7 @@ export default function Sheet({
   onClose,
   title,
   hasUnsavedChanges = false,
+  keepsInputFocus = false,
   children,
 }) {
   const {t} = useTranslation();
@@ -40,13 +41,15 @@ export default function Sheet({
       return;
     }
     isPresentedRef.current = isVisible;
-    Keyboard.dismiss();
+    if (!keepsInputFocus) {
+      Keyboard.dismiss();
+    }
     if (isVisible) {
       modalRef.current.present();
     } else {
       modalRef.current.dismiss();
     }
-  }, [isVisible]);
+  }, [isVisible, keepsInputFocus]);
 
   function handleDismiss() {
     setIsConfirming(false);
