@@ -1,0 +1,116 @@
+// Effects on the host field, and what the engine knows about the text at its cursor.
+
+import {KEY_CODES, META_FLAGS} from '../devices/keyCodes.js';
+import {NO_PREDICTIONS} from '../inputState.js';
+import {createTransition} from '../transition.js';
+
+const TEXT_BEFORE_CURSOR_LENGTH = 16;
+const SHIFT_META_STATE = META_FLAGS.SHIFT_ON | META_FLAGS.SHIFT_LEFT_ON;
+
+function createKeyEffect(keyCode, action, metaState) {
+  return {type: 'sendKeyEvent', keyCode, action, metaState};
+}
+
+function createKeyPress(keyCode, metaState = 0) {
+  return [
+    createKeyEffect(keyCode, 'down', metaState),
+    createKeyEffect(keyCode, 'up', metaState),
+  ];
+}
+
+/** Android's text views extend a selection only between real Shift events. */
+function createShiftedKeyPress(keyCode) {
+  return [
+    createKeyEffect(KEY_CODES.SHIFT_LEFT, 'down', SHIFT_META_STATE),
+    ...createKeyPress(keyCode, SHIFT_META_STATE),
+    createKeyEffect(KEY_CODES.SHIFT_LEFT, 'up', 0),
+  ];
+}
+
+export function clearCursorContext(state) {
+  return {
+    ...state,
+    predictions: NO_PREDICTIONS,
+    previousWords: [],
+    textBeforeCursor: '',
+  };
+}
+
+function recordEdit(state, textBeforeCursor, offsetDelta) {
+  const {cursor, field} = state;
+  return {
+    ...clearCursorContext(state),
+    textBeforeCursor: field.isPassword
+      ? ''
+      : textBeforeCursor.slice(-TEXT_BEFORE_CURSOR_LENGTH),
+    cursor: cursor && {
+      ...cursor,
+      expectedOffset: Math.max(0, cursor.expectedOffset + offsetDelta),
+    },
+  };
+}
+
+export function commitText(state, text) {
+  return createTransition(
+    recordEdit(state, state.textBeforeCursor + text, text.length),
+    {type: 'commitText', text},
+  );
+}
+
+/** Sends a new key event: the user's own, with Alt in it, would delete the line. */
+export function deleteHostCharacter(state) {
+  return createTransition(
+    recordEdit(state, state.textBeforeCursor.slice(0, -1), -1),
+    ...createKeyPress(KEY_CODES.DEL),
+  );
+}
+
+export function sendHostKey(state, {keyCode, hasShift}) {
+  return createTransition(
+    clearCursorContext(state),
+    ...(hasShift ? createShiftedKeyPress(keyCode) : createKeyPress(keyCode)),
+  );
+}
+
+/** Passes the hardware key being handled to the host, untouched. */
+export function forwardKey(state) {
+  return createTransition(clearCursorContext(state), {type: 'forwardKeyEvent'});
+}
+
+/** `action` is 'cut', 'copy' or 'paste'. */
+export function performMenuAction(state, {action}) {
+  return createTransition(clearCursorContext(state), {
+    type: 'performContextMenuAction',
+    action,
+  });
+}
+
+/** What the soft Enter key does: the field's action, or the Enter key if it has none. */
+export function performEnterAction(state) {
+  const {actionId} = state.field;
+  if (actionId === null) {
+    return sendHostKey(state, {keyCode: KEY_CODES.ENTER});
+  }
+  return createTransition(clearCursorContext(state), {
+    type: 'performEditorAction',
+    actionId,
+  });
+}
+
+/**
+ * The host reports our own edits too, and late. A position between the last
+ * report and the end of our edits is one of those; any other is the user's move.
+ */
+export function trackSelection(state, {start, end}) {
+  const settledCursor = {reportedOffset: start, expectedOffset: start};
+  const {reportedOffset, expectedOffset} = state.cursor ?? settledCursor;
+  const isOwnEdit =
+    start === end &&
+    start >= Math.min(reportedOffset, expectedOffset) &&
+    start <= Math.max(reportedOffset, expectedOffset);
+  return createTransition(
+    isOwnEdit
+      ? {...state, cursor: {reportedOffset: start, expectedOffset}}
+      : {...clearCursorContext(state), cursor: settledCursor},
+  );
+}

@@ -1,0 +1,51 @@
+// Hardware keys while a panel is open.
+
+import {getBlockStartIndex, getHintKeys} from '../panelGrid.js';
+import {CURSOR_DIRECTIONS, findShortcutAction} from './shortcuts.js';
+
+const KEY_COMMANDS = {
+  Backspace: {type: 'closePanel'},
+  Escape: {type: 'closePanel'},
+  Space: {type: 'cyclePanelBlock', delta: 1},
+  PageDown: {type: 'cyclePanelBlock', delta: 1},
+  PageUp: {type: 'cyclePanelBlock', delta: -1},
+  Up: {type: 'movePanelFocus', direction: 'Up'},
+  Down: {type: 'movePanelFocus', direction: 'Down'},
+  Left: {type: 'movePanelFocus', direction: 'Left'},
+  Right: {type: 'movePanelFocus', direction: 'Right'},
+};
+
+const TAP_DELTAS = {Sym: 1, Shift: -1};
+
+/** A tap on Sym goes forward and one on Shift goes back: by tab, or else by block. */
+export function resolvePanelTap(panel, modifierName) {
+  const delta = TAP_DELTAS[modifierName];
+  const type = panel.tabs.length > 1 ? 'cyclePanelTab' : 'cyclePanelBlock';
+  return delta ? {type, delta} : null;
+}
+
+/** Returns null for a key that has no meaning in `panel`. */
+export function resolvePanelKey(panel, keystroke, {profile}) {
+  const {key, bindings, hasShift, hasAlt, isHostShortcut} = keystroke;
+  const action = bindings
+    .map(binding => findShortcutAction(profile, binding))
+    .find(Boolean);
+  if (action) {
+    return KEY_COMMANDS[CURSOR_DIRECTIONS[action]] ?? null;
+  }
+  if (hasAlt || isHostShortcut) {
+    return null;
+  }
+  if (key === 'Tab') {
+    return {type: 'cyclePanelTab', delta: hasShift ? -1 : 1};
+  }
+  if (key === 'Enter' || (key === 'Space' && panel.type === 'candidates')) {
+    return {type: 'selectPanelItem', itemIndex: panel.focusedIndex};
+  }
+  const hintIndex = getHintKeys(panel).indexOf(key);
+  if (hintIndex === -1) {
+    return KEY_COMMANDS[key] ?? null;
+  }
+  const itemIndex = getBlockStartIndex(panel) + hintIndex;
+  return {type: 'selectPanelItem', itemIndex, keepsSymbolsOpen: hasShift};
+}

@@ -1,0 +1,26 @@
+// The geometry of a panel. A block is the three rows that hold the focus; its
+// items are labelled with the letters at the same positions on the keyboard.
+
+const HINT_ROWS = ['qwertyu', 'asdfghj', 'zxcvbnm'];
+const COLUMN_COUNTS = {symbols: 7, candidates: 5, clipboard: 2};
+
+export function getColumnCount(panel) {
+  return COLUMN_COUNTS[panel.type];
+}
+
+export function getPanelItems({tabs, tabIndex}) {
+  return tabs[tabIndex].items;
+}
+
+/** Returns the letter of each item in a block, in item order. */
+export function getHintKeys(panel) {
+  return HINT_ROWS.flatMap(row => [...row.slice(0, getColumnCount(panel))]);
+}
+
+export function getBlockSize(panel) {
+  return HINT_ROWS.length * getColumnCount(panel);
+}
+
+export function getBlockStartIndex(panel) {
+  return panel.focusedIndex - (panel.focusedIndex % getBlockSize(panel));
+}
