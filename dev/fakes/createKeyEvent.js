@@ -1,7 +1,11 @@
 import keyTables from '../../assets/data/keyTables.json' with {type: 'json'};
 import {isCharacterKey} from '../../engine/input/devices/bindings.js';
 import {META_STATE_BY_KEY_CODE} from '../../engine/input/devices/keyCodes.js';
-import {findKeyCodes, getKeyName} from '../../engine/input/devices/keyMap.js';
+import {
+  findKeyCodes,
+  findProfileKeyCode,
+  getKeyName,
+} from '../../engine/input/devices/keyMap.js';
 import {getProfile} from '../../engine/input/devices/profiles.js';
 
 export const EXTERNAL_KEYBOARD = {
@@ -17,16 +21,8 @@ const SHIFTED_CHARACTERS = [...'~!@#$%^&*()_+{}|:"<>?'];
 const WHITESPACE_BY_KEY = {Space: ' ', Enter: '\n', Tab: '\t'};
 const ALT_SPACE_CHARACTER = '\uef01';
 
-function findBuiltInKeyCode(profile, keyName) {
-  const assignedKeyCodes = {Sym: profile.symKey, Alt: profile.altKey};
-  return (
-    assignedKeyCodes[keyName] ??
-    profile.keyRows.flat().find(({key}) => key === keyName)?.keyCode
-  );
-}
-
 export function hasKey(profile, keyName) {
-  return findBuiltInKeyCode(profile, keyName) !== undefined;
+  return findProfileKeyCode(profile, keyName) !== undefined;
 }
 
 function describeKeyCode(keyCode) {
@@ -59,7 +55,7 @@ function describeBuiltInKey(keyName, profile) {
   const {namePrefix = profile.name, vendorId = 0} =
     profile.matchInputDevice ?? {};
   return {
-    ...describeKeyCode(findBuiltInKeyCode(profile, keyName)),
+    ...describeKeyCode(findProfileKeyCode(profile, keyName)),
     altCharacter: getAltCharacter(keyName, profile),
     device: {
       name: namePrefix,

@@ -12,7 +12,7 @@ import {
   isCharacterKey,
   parseBinding,
 } from './bindings.js';
-import {findKeyCodes, getKeyName} from './keyMap.js';
+import {findKeyCodes, getKeyName, getReassignedKey} from './keyMap.js';
 
 /** Expands `{'q w': '# 1'}` to `{q: '#', w: '1'}`. */
 function expandAltLayer(altLayerId) {
@@ -69,7 +69,6 @@ function buildKeyRows(definition, keyMap) {
       ];
       return {
         keyCode,
-        physicalKey,
         key: getKeyName(keyMap, keyCode),
         keycap: definition.keycaps?.[physicalKey] ?? physicalKey,
       };
@@ -99,11 +98,10 @@ function getDefaultBindings(definition) {
  * Returns action -> binding. A candidate whose key was reassigned to Sym or Alt
  * falls back to the prediction chord of its slot.
  */
-function buildBindings(definition, overrides, keyRows) {
-  const reassignedKeys = keyRows
-    .flat()
-    .filter(({key, physicalKey}) => key !== physicalKey)
-    .map(({physicalKey}) => physicalKey);
+function buildBindings(definition, overrides, keyMaps) {
+  const reassignedKeys = MODIFIER_ACTIONS.map(action =>
+    getReassignedKey(keyMaps, action),
+  );
   const isReachable = binding =>
     !reassignedKeys.includes(parseBinding(binding).key);
   const bindings = getDefaultBindings(definition);
@@ -141,7 +139,7 @@ function buildSelectionBindings(bindings) {
 export function buildProfile(definition, overrides = {}) {
   const keyMaps = buildKeyMaps(definition, overrides);
   const keyRows = buildKeyRows(definition, keyMaps.keyMap);
-  const bindings = buildBindings(definition, overrides, keyRows);
+  const bindings = buildBindings(definition, overrides, keyMaps);
   const keys = keyRows.flat().map(({key}) => key);
 
   return {

@@ -2,12 +2,14 @@
 export const KEY_CODES = {
   HOME: 3,
   BACK: 4,
+  CALL: 5,
   DPAD_UP: 19,
   DPAD_DOWN: 20,
   DPAD_LEFT: 21,
   DPAD_RIGHT: 22,
   VOLUME_UP: 24,
   VOLUME_DOWN: 25,
+  CAMERA: 27,
   A: 29,
   C: 31,
   V: 50,
@@ -23,6 +25,7 @@ export const KEY_CODES = {
   ENTER: 66,
   DEL: 67,
   MENU: 82,
+  SEARCH: 84,
   PAGE_UP: 92,
   PAGE_DOWN: 93,
   ESCAPE: 111,
@@ -69,3 +72,15 @@ export const META_STATE_BY_KEY_CODE = {
   [KEY_CODES.META_RIGHT]: META_FLAGS.META_ON | META_FLAGS.META_RIGHT_ON,
   [KEY_CODES.FUNCTION]: META_FLAGS.FUNCTION_ON,
 };
+
+/** Keys that can be rebound but reach the input method only when claimed. */
+export const CLAIMABLE_KEY_CODES = [
+  KEY_CODES.CALL,
+  KEY_CODES.CAMERA,
+  KEY_CODES.MENU,
+  KEY_CODES.SEARCH,
+  KEY_CODES.CTRL_LEFT,
+  KEY_CODES.CTRL_RIGHT,
+  KEY_CODES.META_LEFT,
+  KEY_CODES.META_RIGHT,
+];

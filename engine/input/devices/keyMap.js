@@ -14,3 +14,22 @@ export function findKeyCodes(keyMap, keyName) {
     .filter(keyCode => keyMap[keyCode] === keyName)
     .map(Number);
 }
+
+/** Returns the code that the phone reports for `keyName`, if it has that key. */
+export function findProfileKeyCode(profile, keyName) {
+  const assignedKeyCodes = {Sym: profile.symKey, Alt: profile.altKey};
+  return (
+    assignedKeyCodes[keyName] ??
+    profile.keyRows.flat().find(({key}) => key === keyName)?.keyCode
+  );
+}
+
+/**
+ * Returns the key name that is unavailable because its key serves as `action`
+ * ('symKey' or 'altKey'), or null.
+ */
+export function getReassignedKey(profile, action) {
+  const keyCode = profile[action];
+  const key = keyCode ? getKeyName(profile.physicalKeyMap, keyCode) : null;
+  return key === 'Sym' || key === 'Alt' ? null : key;
+}
