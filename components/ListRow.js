@@ -12,6 +12,7 @@ export default function ListRow({
   title,
   description,
   onPress,
+  hasChevron = Boolean(onPress),
   children,
   ...containerProps
 }) {
@@ -29,7 +30,7 @@ export default function ListRow({
         )}
       </View>
       {children ??
-        (onPress && <Icon name="chevron-right" color="secondaryText" />)}
+        (hasChevron && <Icon name="chevron-right" color="secondaryText" />)}
     </Container>
   );
 }
