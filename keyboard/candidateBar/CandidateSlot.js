@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import useBindingLabel from '../../hooks/useBindingLabel.js';
+import useInputState from '../../store/useInputState.js';
+import TargetView from '../touch/TargetView.js';
+import useTouchState from '../touch/useTouchState.js';
+import SlotFace from './SlotFace.js';
+
+export default function CandidateSlot({slot}) {
+  const {t} = useTranslation('keyboard');
+  const formatBinding = useBindingLabel();
+  const isPredicting = useInputState(state => state.isPredicting);
+  const bindings = useInputState(state =>
+    state.hasHardwareKeyboard ? state.selectionHints[slot.slotIndex] : null,
+  );
+  const isPressed = useTouchState(state => state.pressedTarget?.id === slot.id);
+
+  return (
+    <TargetView
+      target={slot}
+      label={slot.text}
+      longPressLabel={t('forget.confirm')}>
+      <SlotFace
+        slot={slot}
+        hint={bindings?.map(formatBinding).join(' · ')}
+        isPreferred={slot.slotIndex === 0 && !isPredicting}
+        isPressed={isPressed}
+      />
+    </TargetView>
+  );
+}

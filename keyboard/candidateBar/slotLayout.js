@@ -1,0 +1,87 @@
+import {fitText} from '../text/fitText.js';
+import {estimateEms} from '../text/textWidth.js';
+
+const BAR_PADDING = 4;
+const SLOT_PADDING = 6;
+const MIN_SLOT_WIDTH = 46;
+/** Slot 1 has the longest key hint. */
+const MIN_FIRST_SLOT_WIDTH = 66;
+const FONT_SIZES = [21, 19, 17];
+
+/** When the texts do not fit, slot 1 may be this many times as wide as any other. */
+const FIRST_SLOT_WEIGHT = 2;
+
+function sum(numbers) {
+  return numbers.reduce((total, number) => total + number, 0);
+}
+
+function measureSlots(candidates, fontSize) {
+  return candidates.map(({text}, index) =>
+    Math.max(
+      index === 0 ? MIN_FIRST_SLOT_WIDTH : MIN_SLOT_WIDTH,
+      Math.ceil(estimateEms(text) * fontSize) + 2 * SLOT_PADDING,
+    ),
+  );
+}
+
+/** Weighted max-min fair sharing: narrow slots keep their width, and wide ones divide the rest. */
+function shrinkSlots(naturalWidths, availableWidth) {
+  const slots = naturalWidths.map((width, index) => ({
+    width,
+    weight: index === 0 ? FIRST_SLOT_WEIGHT : 1,
+  }));
+  const narrowestFirst = [...slots].sort(
+    (a, b) => a.width / a.weight - b.width / b.weight,
+  );
+  let remainingWidth = availableWidth;
+  let remainingWeight = sum(slots.map(({weight}) => weight));
+
+  for (const slot of narrowestFirst) {
+    slot.width = Math.min(
+      slot.width,
+      (remainingWidth * slot.weight) / remainingWeight,
+    );
+    remainingWidth -= slot.width;
+    remainingWeight -= slot.weight;
+  }
+  return slots.map(({width}) => width);
+}
+
+function distributeWidth(naturalWidths, availableWidth) {
+  const spareWidth = availableWidth - sum(naturalWidths);
+  return spareWidth >= 0
+    ? naturalWidths.map(width => width + spareWidth / naturalWidths.length)
+    : shrinkSlots(naturalWidths, availableWidth);
+}
+
+/** Returns a touch target for each candidate, with its `frame` and the `fittedText` to draw. */
+export function layOutSlots(candidates, {width, height}) {
+  const availableWidth = width - 2 * BAR_PADDING;
+  const maxFontSize =
+    FONT_SIZES.find(
+      fontSize => sum(measureSlots(candidates, fontSize)) <= availableWidth,
+    ) ?? FONT_SIZES.at(-1);
+  const widths = distributeWidth(
+    measureSlots(candidates, maxFontSize),
+    availableWidth,
+  );
+
+  return candidates.map(({text, isLearned}, slotIndex) => ({
+    id: `candidate-${slotIndex}`,
+    slotIndex,
+    text,
+    fittedText: fitText(text, {
+      width: widths[slotIndex] - 2 * SLOT_PADDING,
+      maxFontSize,
+      referenceText: candidates[0].text,
+    }),
+    frame: {
+      left: BAR_PADDING + sum(widths.slice(0, slotIndex)),
+      top: 0,
+      width: widths[slotIndex],
+      height,
+    },
+    action: {type: 'selectCandidate', slotIndex},
+    longPressAction: isLearned ? {type: 'requestForget', slotIndex} : null,
+  }));
+}

@@ -1,0 +1,71 @@
+import {useEffect, useRef} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import useInputState from '../../store/useInputState.js';
+import {PANEL_PADDING, PANEL_ROW_COUNT, PANEL_ROW_HEIGHT} from '../metrics.js';
+import ThemedArea from '../theme/ThemedArea.js';
+
+const INITIAL_ROW_COUNT = 6;
+
+/**
+ * The virtualized items of the panel's tab. It scrolls to the block of rows that
+ * holds the hardware-key focus. `Cell` gets the item's fields, `index`, `width`
+ * and `isFocused`. Give it the tab's id as `key`, so that a new tab starts at the top.
+ */
+export default function PanelGrid({
+  panel,
+  width,
+  rowHeight = PANEL_ROW_HEIGHT,
+  Cell,
+}) {
+  const {items, columnCount, focusedIndex} = panel;
+  const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
+  const listRef = useRef(null);
+  const cellSize = {
+    width: (width - 2 * PANEL_PADDING) / columnCount,
+    height: rowHeight,
+  };
+  const blockIndex = Math.floor(focusedIndex / (columnCount * PANEL_ROW_COUNT));
+  const blockOffset = blockIndex * PANEL_ROW_COUNT * rowHeight;
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({offset: blockOffset, animated: false});
+  }, [blockOffset, focusedIndex]);
+
+  return (
+    <ThemedArea area="keys" style={styles.grid}>
+      <FlatList
+        ref={listRef}
+        testID="panelGrid"
+        data={items}
+        extraData={focusedIndex}
+        numColumns={columnCount}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        maxToRenderPerBatch={INITIAL_ROW_COUNT}
+        windowSize={5}
+        keyboardShouldPersistTaps="always"
+        keyExtractor={(item, index) => String(item.id ?? index)}
+        getItemLayout={(data, rowIndex) => ({
+          length: rowHeight,
+          offset: rowIndex * rowHeight,
+          index: rowIndex,
+        })}
+        renderItem={({item, index}) => (
+          <View style={cellSize}>
+            <Cell
+              {...item}
+              index={index}
+              width={cellSize.width}
+              isFocused={hasHardwareKeyboard && index === focusedIndex}
+            />
+          </View>
+        )}
+        contentContainerStyle={styles.content}
+      />
+    </ThemedArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flex: 1},
+  content: {paddingHorizontal: PANEL_PADDING},
+});

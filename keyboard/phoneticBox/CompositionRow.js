@@ -1,0 +1,33 @@
+import useInputState from '../../store/useInputState.js';
+import ScriptToggle, {SCRIPT_TOGGLE_WIDTH} from '../toolbar/ScriptToggle.js';
+import {measureComposition} from './fitComposition.js';
+import PageIndicator, {
+  PAGE_ARROW_WIDTH,
+  PAGE_NUMBER_WIDTH,
+} from './PageIndicator.js';
+import PhoneticBox, {BOX_SPACING} from './PhoneticBox.js';
+
+/** The top row of the strip while composing. A long composition takes the arrows' room. */
+export default function CompositionRow({width}) {
+  const symbols = useInputState(state => state.symbols);
+  const pinyin = useInputState(state => state.pinyin);
+  const pageCount = useInputState(state => state.pageCount);
+  const hasPages = pageCount > 1;
+  const boxWidth =
+    width - SCRIPT_TOGGLE_WIDTH - (hasPages ? PAGE_NUMBER_WIDTH : 0);
+  const spareWidth =
+    boxWidth - BOX_SPACING - measureComposition({symbols, pinyin});
+
+  return (
+    <>
+      <PhoneticBox symbols={symbols} pinyin={pinyin} width={boxWidth} />
+      {hasPages && (
+        <PageIndicator
+          pageCount={pageCount}
+          hasArrows={spareWidth >= 2 * PAGE_ARROW_WIDTH}
+        />
+      )}
+      <ScriptToggle />
+    </>
+  );
+}
