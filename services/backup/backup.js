@@ -36,9 +36,8 @@ export function createBackup({
   files,
 }) {
   const stores = {userDatabase, settings};
-  let pendingRestore = null;
 
-  function runTask(fallbackCode, taskOptions, task) {
+  function runInChunks(fallbackCode, taskOptions, task) {
     return withErrorCode(fallbackCode, () => {
       // The in-memory fallback would give an empty backup, and lose a restore.
       if (!userDatabase.isPersistent()) {
@@ -59,7 +58,7 @@ export function createBackup({
 
   /** Opens the share sheet with a new archive. */
   function shareArchive(taskOptions) {
-    return runTask('exportFailed', taskOptions, async checkpoint => {
+    return runInChunks('exportFailed', taskOptions, async checkpoint => {
       await files.shareFile({
         name: createOutputFileName('backup', 'zip'),
         bytes: await writeBackup(stores, checkpoint),
@@ -70,7 +69,7 @@ export function createBackup({
 
   /** Resolves the validated archive that the user picks, or null. Changes nothing. */
   function pickArchive(taskOptions) {
-    return runTask('readFailed', taskOptions, async checkpoint => {
+    return runInChunks('readFailed', taskOptions, async checkpoint => {
       const file = await pickInputFile(files);
       return file && readBackup(file.bytes, checkpoint);
     });
@@ -120,15 +119,15 @@ export function createBackup({
     concurrentCommits.forEach(commit => userDictionary.recordCommit(commit));
   }
 
-  /** Replaces the words, bigrams, clips and settings with those of `archive`, or none of them. */
+  /**
+   * Replaces the words, bigrams, clips and settings with those of `archive`, or
+   * none of them. Resolves the new countContents().
+   */
   function restoreArchive(archive, taskOptions) {
-    // Restores share the staging tables, so each waits for the one before.
-    pendingRestore = Promise.allSettled([pendingRestore]).then(() =>
-      runTask('restoreFailed', taskOptions, checkpoint =>
-        restoreKeepingCommits(archive, checkpoint),
-      ),
-    );
-    return pendingRestore;
+    return runInChunks('restoreFailed', taskOptions, async checkpoint => {
+      await restoreKeepingCommits(archive, checkpoint);
+      return countContents();
+    });
   }
 
   return {countContents, shareArchive, pickArchive, restoreArchive};

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {parseReading} from '../../engine/zhuyin/reading.js';
 import {clipTextSchema} from '../clipboard/clipText.js';
 import {MAX_FAVOURITE_COUNT, MAX_HISTORY_COUNT} from '../clipboard/limits.js';
 import {forEachChunk, scaleCheckpoint} from '../database/chunks.js';
@@ -12,7 +13,6 @@ import {assertFileSize, MAX_BACKUP_ROW_COUNT} from '../dictionary/limits.js';
 import {UserDataError} from '../dictionary/userDataError.js';
 import {
   isFrequency,
-  parseWordReading,
   toWordRow,
   validateHanzi,
   WORD_SOURCES,
@@ -57,7 +57,7 @@ const wordFieldsSchema = v.pipe(
     timestampSchema,
   ]),
   v.transform(([hanzi, reading, freq, source, createdAt]) => {
-    const zhuyin = parseWordReading(reading, hanzi);
+    const zhuyin = parseReading(reading);
     return {hanzi, zhuyin, freq, source, createdAt};
   }),
   v.check(word => word.zhuyin !== null),

@@ -21,7 +21,7 @@ const MIGRATIONS = [
     ),
     searchText TEXT AS (
       ' ' || lower(hanzi) ||
-      ' ' || pinyin || ' ' || replace(pinyin, ' ', '') ||
+      ' ' || replace(pinyin || ' ' || replace(pinyin, ' ', ''), 'ü', 'v') ||
       ' ' || replace(initials, ' ', '') ||
       ' ' || tonelessZhuyin || ' ' || replace(tonelessZhuyin, ' ', '')
     ),

@@ -7,6 +7,8 @@ export const WORD_SOURCES = ['manual', 'learned', 'contacts', 'import'];
 /** Control characters, line separators, lone surrogates and U+FFFD. */
 const UNPRINTABLE_CHARACTER = /[\p{Cc}\p{Cs}\u2028\u2029\ufffd]/u;
 
+const HAN_WORD = /^\p{Script=Han}+$/u;
+
 export function countCodePoints(text) {
   return Array.from(text).length;
 }
@@ -23,11 +25,14 @@ export function validateHanzi(hanzi) {
 }
 
 /**
- * Returns the canonical form of the reading `text`, or null. One syllable a
- * character is preferred but not required: 卡拉OK and emoji are words too.
+ * Returns the canonical form of the reading `text`, or null. A word of Han
+ * characters prefers one syllable a character; 卡拉OK and emoji are words too.
  */
 export function parseWordReading(text, hanzi) {
-  return parseReading(text, countCodePoints(hanzi)) ?? parseReading(text);
+  const alignedReading = HAN_WORD.test(hanzi)
+    ? parseReading(text, countCodePoints(hanzi))
+    : null;
+  return alignedReading ?? parseReading(text);
 }
 
 /** Adds the derived columns of UserWord. */

@@ -1,18 +1,14 @@
-import {
-  parseNumberedPinyin,
-  parseReading,
-} from '../../../engine/zhuyin/reading.js';
+import {parseNumberedPinyin} from '../../../engine/zhuyin/reading.js';
 import {MAX_FREQUENCY} from '../limits.js';
-import {countCodePoints, parseWordReading} from '../wordSchema.js';
+import {parseWordReading} from '../wordSchema.js';
 
 /** Other products count on unrelated scales. This much outranks most homophones. */
 const MAX_FOREIGN_FREQUENCY = 5;
 
-const ZHUYIN_FIELD = /^[ㄅ-ㄩ˙][ㄅ-ㄩˉˊˇˋ˙\s,-]*$/;
+const ZHUYIN_FIELD = /^[ㄅ-ㄩ˙][ㄅ-ㄩˉˊˇˋ˙\s,'-]*$/;
 const NUMBERED_PINYIN_FIELD = /^[a-zü]+[1-5]( +[a-zü]+[1-5])*$/i;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([,.'’\s]\d{3})+(?=[.,]\d\d?$|$)/;
 const NUMBER = /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i;
-const IDEOGRAPHIC_SPACE = '\u3000';
 
 export function isZhuyinField(field) {
   return ZHUYIN_FIELD.test(field);
@@ -25,15 +21,9 @@ export function isReadingField(field = '') {
 
 /** Returns the canonical form of a Zhuyin or numbered Pinyin `reading`, or null. */
 export function parseImportedReading(reading, hanzi) {
-  if (NUMBERED_PINYIN_FIELD.test(reading)) {
-    return parseNumberedPinyin(reading.toLowerCase());
-  }
-  const text = reading.replace(/[,-]/g, ' ');
-  // U+3000 separates syllables for Chewing and pads them for Microsoft.
-  return (
-    parseReading(text, countCodePoints(hanzi)) ??
-    parseWordReading(text.replaceAll(IDEOGRAPHIC_SPACE, ''), hanzi)
-  );
+  return NUMBERED_PINYIN_FIELD.test(reading)
+    ? parseNumberedPinyin(reading)
+    : parseWordReading(reading, hanzi);
 }
 
 /** Reads a count as spreadsheets write it: 1200, 1,200, 1200.0 or 1.2E+03. Returns NaN otherwise. */
