@@ -6,7 +6,7 @@ const globals = require('globals');
 const LAYERS = [
   ['test', 'scripts'],
   ['dev'],
-  ['index.js', 'App.js', 'app'],
+  ['index.js', 'App.js', 'routes.js', 'app'],
   ['screens'],
   ['keyboard', 'modals'],
   ['components', 'hooks', 'store'],

@@ -13,7 +13,6 @@ export default function Touchable({style, disabled, ...pressableProps}) {
       disabled={disabled}
       onFocus={() => setHasFocusRing(true)}
       onBlur={() => setHasFocusRing(false)}
-      onPointerUp={() => setHasFocusRing(false)}
       style={({pressed}) => [
         style,
         hasFocusRing &&

@@ -1,0 +1,2 @@
+/** The files of app/, as Metro collects them for expo-router. */
+export default require.context('./app', true, /\.js$/);
