@@ -1,0 +1,1 @@
+export {default} from '../screens/Setup/SetupScreen.js';

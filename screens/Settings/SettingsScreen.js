@@ -1,0 +1,54 @@
+import {router} from 'expo-router';
+import {useTranslation} from 'react-i18next';
+import SETTINGS_AREAS from '../../assets/constants/settingsAreas.js';
+import Card from '../../components/Card.js';
+import Divider from '../../components/Divider.js';
+import ListRow from '../../components/ListRow.js';
+import Screen from '../../components/Screen.js';
+import Section from '../../components/Section.js';
+import SettingSegments from '../../components/SettingSegments.js';
+import useAreaSummaries from './useAreaSummaries.js';
+
+export default function SettingsScreen() {
+  const {t} = useTranslation('settings');
+  const summaries = useAreaSummaries();
+  const languageOptions = [
+    {value: 'system', label: t('language.system')},
+    {value: 'zh-TW', label: '繁體中文'},
+    {value: 'en', label: 'English'},
+  ];
+
+  return (
+    <Screen isTab title={t('common:tabs.settings')}>
+      <Card>
+        {SETTINGS_AREAS.map(({id, icon, routePath}) => (
+          <ListRow
+            key={id}
+            icon={icon}
+            title={t(`common:areas.${id}`)}
+            description={summaries[id]}
+            onPress={() => router.navigate(routePath)}
+          />
+        ))}
+      </Card>
+      <Section title={t('general')}>
+        <SettingSegments
+          settingKey="language"
+          title={t('language.title')}
+          options={languageOptions}
+        />
+        <Divider />
+        <ListRow
+          icon="settings-backup-restore"
+          title={t('backup')}
+          onPress={() => router.navigate('/backup')}
+        />
+        <ListRow
+          icon="info"
+          title={t('about:title')}
+          onPress={() => router.navigate('/about')}
+        />
+      </Section>
+    </Screen>
+  );
+}
