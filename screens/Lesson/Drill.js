@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {SCREEN_PADDING} from '../../assets/constants/dimensions.js';
+import Banner from '../../components/Banner.js';
+import HiddenInput from '../../components/HiddenInput.js';
+import ProgressBar from '../../components/ProgressBar.js';
+import {findNextStep} from '../../engine/practice/findNextStep.js';
+import useInputState from '../../store/useInputState.js';
+import DrillCard from './DrillCard.js';
+import HintedKeyChart from './HintedKeyChart.js';
+import useStepHint from './useStepHint.js';
+
+// Below this height the word and the chart fit together only if the card is compact.
+const MIN_REGULAR_HEIGHT = 420;
+
+export default function Drill({lesson, drillIndex, wrongText, onSubmitText}) {
+  const {t} = useTranslation('tutorial');
+  const [isCompact, setIsCompact] = useState(false);
+  const drill = lesson.drills[drillIndex];
+  const step = findNextStep(drill, useInputState(), lesson);
+  const hint = useStepHint(step, drill.hanzi);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      onLayout={({nativeEvent}) =>
+        setIsCompact(nativeEvent.layout.height < MIN_REGULAR_HEIGHT)
+      }
+      contentContainerStyle={styles.content}>
+      <HiddenInput onChangeText={onSubmitText} />
+      {!isCompact && (
+        <ProgressBar progress={drillIndex / lesson.drills.length} />
+      )}
+      <DrillCard
+        drill={drill}
+        matchedCount={step.matchedCount}
+        wrongText={wrongText}
+        isCompact={isCompact}
+      />
+      <HintedKeyChart letter={step.letter} hint={hint} />
+      <Banner
+        icon="lightbulb-outline"
+        message={t(`lessons.${lesson.id}.explanation`)}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: 10, padding: SCREEN_PADDING, paddingTop: 0},
+});

@@ -1,0 +1,103 @@
+import './tooltipPolyfill.js';
+import {useRef, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Tooltip from 'react-native-walkthrough-tooltip';
+import {CARD_RADIUS} from '../../assets/constants/dimensions.js';
+import AppText from '../../components/AppText.js';
+import {
+  getChartGeometry,
+  KEY_WIDTH,
+} from '../../components/KeyChart/chartGeometry.js';
+import KeyChart from '../../components/KeyChart/KeyChart.js';
+import useTheme from '../../hooks/useTheme.js';
+
+const CHART = getChartGeometry('dachen26');
+const HINT_HEIGHT = 42;
+
+/** Returns the centre of the key as a fraction of the chart's width. */
+function getAnchorRatio(letter) {
+  const chartKey = CHART.keys.find(key => key.letter === letter);
+  return chartKey ? (chartKey.x + KEY_WIDTH / 2) / CHART.width : 0.5;
+}
+
+/** The key chart with `letter` highlighted, and `hint` in a tooltip above its column. */
+export default function HintedKeyChart({letter, hint}) {
+  const colors = useTheme();
+  const {width: windowWidth, fontScale} = useWindowDimensions();
+  const containerRef = useRef(null);
+  const [frame, setFrame] = useState({pageX: 0, pageY: 0, width: windowWidth});
+  const {pageX, pageY, width} = frame;
+  const hintHeight = HINT_HEIGHT * fontScale;
+
+  function measureFrame() {
+    containerRef.current.measure((_x, _y, measuredWidth, _height, left, top) =>
+      setFrame({pageX: left, pageY: top, width: measuredWidth}),
+    );
+  }
+
+  // A Modal would take the focus from the practice field. Without one the tooltip
+  // still uses page coordinates, so its layer is shifted to the page's origin.
+  return (
+    <View
+      ref={containerRef}
+      onLayout={measureFrame}
+      style={[styles.container, {paddingTop: hintHeight}]}>
+      <KeyChart highlightedLetter={letter} />
+      <View
+        key={hint}
+        onLayout={measureFrame}
+        aria-live="polite"
+        style={[
+          styles.layer,
+          {
+            left: -pageX,
+            top: -pageY,
+            width: pageX + width,
+            height: pageY + hintHeight,
+          },
+        ]}>
+        <Tooltip
+          key={`${pageX} ${pageY} ${width}`}
+          isVisible
+          placement="top"
+          useReactNativeModal={false}
+          showChildInTooltip={false}
+          disableShadow
+          backgroundColor="transparent"
+          childContentSpacing={1}
+          displayInsets={{
+            top: 0,
+            bottom: 0,
+            left: pageX,
+            right: windowWidth - pageX - width,
+          }}
+          parentWrapperStyle={[
+            styles.anchor,
+            {
+              left: pageX + width * getAnchorRatio(letter),
+              top: pageY + hintHeight,
+            },
+          ]}
+          contentStyle={[styles.bubble, {backgroundColor: colors.text}]}
+          content={
+            <AppText variant="label" color="background" numberOfLines={1}>
+              {hint}
+            </AppText>
+          }>
+          <View />
+        </Tooltip>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {alignSelf: 'center', maxWidth: 420, width: '100%'},
+  layer: {pointerEvents: 'none', position: 'absolute'},
+  anchor: {height: 1, position: 'absolute', width: 1},
+  bubble: {
+    borderRadius: CARD_RADIUS,
+    paddingHorizontal: 12,
+    paddingVertical: 7,
+  },
+});
