@@ -1,10 +1,10 @@
 import {useEffect, useState} from 'react';
 import useServices from './useServices.js';
 
-/** Returns the connected Bluetooth and USB keyboards. */
+/** Returns the connected Bluetooth and USB keyboards, or null until they are read. */
 export default function useExternalKeyboards() {
   const {imeBridge} = useServices();
-  const [keyboards, setKeyboards] = useState([]);
+  const [keyboards, setKeyboards] = useState(null);
 
   useEffect(() => {
     imeBridge.getExternalKeyboards().then(setKeyboards);
