@@ -1,0 +1,61 @@
+// Fills the gaps between react-native-web and Android that the app runs into.
+
+import {Appearance, BackHandler, Dimensions, Keyboard} from 'react-native';
+
+const FONT_FILES = {
+  400: require('@expo-google-fonts/raleway/500Medium/Raleway_500Medium.ttf'),
+  700: require('@expo-google-fonts/raleway/700Bold/Raleway_700Bold.ttf'),
+};
+
+const backListeners = new Set();
+
+/** Runs the Back listeners, newest first. Returns whether one handled the press. */
+export function dispatchBackPress() {
+  return [...backListeners].reverse().some(listener => listener());
+}
+
+/** On the phone, app.json embeds the same files. */
+function installFonts() {
+  for (const [weight, url] of Object.entries(FONT_FILES)) {
+    const fontFace = new FontFace('Raleway', `url(${url})`, {weight});
+    document.fonts.add(fontFace);
+    fontFace.load();
+  }
+}
+
+function installKeyboardEvents(imeStore) {
+  Keyboard.isVisible = () => imeStore.getState().isWindowShown;
+  Keyboard.addListener = (eventName, listener) => ({
+    remove: imeStore.subscribe(({isWindowShown}, previousState) => {
+      const currentEventName = isWindowShown
+        ? 'keyboardDidShow'
+        : 'keyboardDidHide';
+      if (
+        isWindowShown !== previousState.isWindowShown &&
+        eventName === currentEventName
+      ) {
+        listener({endCoordinates: {height: 0}});
+      }
+    }),
+  });
+}
+
+/** `getDisplay` returns the values of Dimensions that differ from the browser window's. */
+export function installShims({imeStore, getDisplay}) {
+  installFonts();
+  installKeyboardEvents(imeStore);
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>input, textarea {outline: none}</style>',
+  );
+
+  Appearance.setColorScheme = () => {};
+
+  BackHandler.addEventListener = (_eventName, listener) => {
+    backListeners.add(listener);
+    return {remove: () => backListeners.delete(listener)};
+  };
+
+  const getBrowserDimensions = Dimensions.get;
+  Dimensions.get = name => ({...getBrowserDimensions(name), ...getDisplay()});
+}

@@ -1,0 +1,1 @@
+export {startDevServer as default} from '../../dev/automation/devServer.js';

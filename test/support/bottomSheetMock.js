@@ -1,0 +1,23 @@
+// The real sheet opens and closes on layout and animation events, which Jest does not produce.
+
+import {useImperativeHandle, useState} from 'react';
+
+export {Fragment as BottomSheetModalProvider} from 'react';
+export {
+  ScrollView as BottomSheetScrollView,
+  View as BottomSheetBackdrop,
+} from 'react-native';
+
+export function BottomSheetModal({ref, onDismiss, children}) {
+  const [isPresented, setIsPresented] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss() {
+      setIsPresented(false);
+      onDismiss();
+    },
+  }));
+
+  return isPresented ? children : null;
+}
