@@ -6,11 +6,11 @@ import ListRow from '../../components/ListRow.js';
 import LoadingView from '../../components/LoadingView.js';
 import SectionTitle from '../../components/SectionTitle.js';
 import TextField from '../../components/TextField.js';
+import useExternalKeyboards from '../../hooks/useExternalKeyboards.js';
 import useImeProblem from '../../hooks/useImeProblem.js';
 import useServices from '../../hooks/useServices.js';
 import useHostConnection from '../../store/useHostConnection.js';
 import StatusPanel from './StatusPanel.js';
-import useExternalKeyboards from './useExternalKeyboards.js';
 
 /** Android pairs the keyboard and delivers its keys, so this mode needs no permission. */
 export default function ExternalKeyboardMode() {
