@@ -30,6 +30,8 @@ const DELETIONS = {
 
 const CTRL_SHORTCUTS = {a: 'selectAll', c: 'copy', v: 'paste', x: 'cut'};
 
+const PRINTABLE_PATTERN = /^\P{C}$/u;
+
 function createMemoryBuffer() {
   return createStore(() => ({text: '', selectionStart: 0, selectionEnd: 0}));
 }
@@ -161,7 +163,7 @@ export function createTextEditor({
       if (metaState & META_FLAGS.CTRL_ON && baseCharacter in CTRL_SHORTCUTS) {
         performContextMenuAction(CTRL_SHORTCUTS[baseCharacter], clipboard);
       }
-    } else if (getKeyCharacter(keyEvent)) {
+    } else if (PRINTABLE_PATTERN.test(getKeyCharacter(keyEvent) ?? '')) {
       commitText(getKeyCharacter(keyEvent));
     }
   }
