@@ -19,7 +19,12 @@ export function createFakeUserDatabaseFile({SQL, bytes, onChange}) {
   const quarantinedFiles = [];
 
   function readBytes() {
-    return database?.serializeSync() ?? fileBytes;
+    try {
+      return database?.serializeSync() ?? fileBytes;
+    } catch {
+      // sql.js cannot serialize a corrupt database.
+      return fileBytes;
+    }
   }
 
   function interceptStatements(execute) {

@@ -46,6 +46,14 @@ export async function commitRestore({userDatabase, settings}, nextSettings) {
   });
 }
 
+/** Resolves whether the stored settings now equal `previousJson`. */
+async function revertSettings(settings, previousJson) {
+  return (
+    previousJson === JSON.stringify(settings.store.getState()) ||
+    settings.update(parseSettings(JSON.parse(previousJson)))
+  );
+}
+
 /**
  * Undoes a restore that failed or whose process died; otherwise does nothing.
  * Never rejects. Resolves false if the next start has to try again.
@@ -54,8 +62,7 @@ export async function rollBackRestore({userDatabase, settings}) {
   try {
     const [journal] = userDatabase.getAllSync('SELECT * FROM RestoreJournal');
     if (journal) {
-      const previousSettings = JSON.parse(journal.previousSettings);
-      if (!(await settings.update(parseSettings(previousSettings)))) {
+      if (!(await revertSettings(settings, journal.previousSettings))) {
         return false;
       }
       userDatabase.execSync('DELETE FROM RestoreJournal');

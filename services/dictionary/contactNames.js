@@ -62,26 +62,25 @@ async function deriveNameReading([surname, givenName], lexicon) {
   return readings.includes(null) ? null : readings.join(' ').trim();
 }
 
+/** Resolves `{hanzi, zhuyin}`, or the `{text, reason}` of a skipped name. */
+async function parseName(name, lexicon) {
+  const nameParts = splitName(name);
+  const hanzi = nameParts.join('');
+  const zhuyin = await deriveNameReading(nameParts, lexicon);
+  const reason = zhuyin ? validateHanzi(hanzi) : 'unknownCharacter';
+  return reason ? {text: name.fullName ?? hanzi, reason} : {hanzi, zhuyin};
+}
+
 /** Turns contacts into words, family name first. Resolves as parseDictionaryFile does. */
 export async function parseContactNames(names, lexicon, checkpoint) {
-  const words = [];
-  const skippedLines = [];
+  const results = [];
   await forEachChunk(names, checkpoint, async chunk => {
-    for (const name of chunk) {
-      const nameParts = splitName(name);
-      const hanzi = nameParts.join('');
-      const wordError = validateHanzi(hanzi);
-      const zhuyin =
-        !wordError && (await deriveNameReading(nameParts, lexicon));
-      if (zhuyin) {
-        words.push({hanzi, zhuyin});
-      } else if (hanzi !== '') {
-        skippedLines.push({
-          text: name.fullName ?? hanzi,
-          reason: wordError ?? 'unknownCharacter',
-        });
-      }
-    }
+    results.push(
+      ...(await Promise.all(chunk.map(name => parseName(name, lexicon)))),
+    );
   });
-  return {words, skippedLines};
+  return {
+    words: results.filter(({reason}) => !reason),
+    skippedLines: results.filter(({reason, text}) => reason && text !== ''),
+  };
 }

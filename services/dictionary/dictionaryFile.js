@@ -5,7 +5,7 @@ import {
   readChewingEntry,
 } from './formats/chewingJsonFormat.js';
 import {decodeText, splitLines} from './formats/delimitedText.js';
-import {parseImportedReading} from './formats/fields.js';
+import {parseImportedReading, toFrequency} from './formats/fields.js';
 import {createGboardReader, GBOARD_ENTRY_NAME} from './formats/gboardFormat.js';
 import {createRimeReader} from './formats/rimeFormat.js';
 import {createTableReader} from './formats/tableFormat.js';
@@ -34,7 +34,8 @@ async function readText(bytes, checkpoint) {
 /**
  * Returns the records of `text` and their reader. `readRecord(record, index)`
  * returns null for a comment or a header, `{skipReason}` for a bad record, or
- * `{hanzi, reading, freq?, isReadingOptional?}`.
+ * `{hanzi, reading, count?, isForeign?, isReadingOptional?}`, where `isForeign`
+ * marks a count on another product's scale.
  */
 function detectFormat(text) {
   if (isJsonObject(text)) {
@@ -51,14 +52,15 @@ function detectFormat(text) {
 }
 
 /** Returns `{hanzi, zhuyin, freq}` or `{skipReason}`. A null zhuyin has yet to be derived. */
-function validateRow({skipReason, hanzi, reading, freq, isReadingOptional}) {
+function validateRow(row) {
+  const {skipReason, hanzi, reading, isReadingOptional} = row;
   const wordError = skipReason ?? validateHanzi(hanzi);
   if (wordError) {
     return {skipReason: wordError};
   }
   const zhuyin = parseImportedReading(reading, hanzi);
   return zhuyin || isReadingOptional
-    ? {hanzi, zhuyin, freq}
+    ? {hanzi, zhuyin, freq: toFrequency(row)}
     : {skipReason: 'invalidReading'};
 }
 
@@ -91,25 +93,25 @@ export async function parseDictionaryFile({name, bytes}, lexicon, checkpoint) {
   const skippedLines = [];
 
   await forEachChunk(records, checkpoint, async (chunk, startIndex) => {
-    for (const [offset, record] of chunk.entries()) {
-      const row = readRecord(record, startIndex + offset);
-      if (!row) {
-        continue;
-      }
-      let word = validateRow(row);
-      if (word.zhuyin === null) {
-        word = await deriveReading(word, lexicon);
-      }
-      if (word.skipReason) {
+    const results = await Promise.all(
+      chunk
+        .map((record, offset) => readRecord(record, startIndex + offset))
+        .map(row => row && validateRow(row))
+        .map(word =>
+          word?.zhuyin === null ? deriveReading(word, lexicon) : word,
+        ),
+    );
+    results.forEach((result, offset) => {
+      if (result?.skipReason) {
         skippedLines.push({
           lineNumber: startIndex + offset + 1,
-          text: getPreview(record),
-          reason: word.skipReason,
+          text: getPreview(chunk[offset]),
+          reason: result.skipReason,
         });
-      } else {
-        words.push(word);
+      } else if (result) {
+        words.push(result);
       }
-    }
+    });
   });
 
   if (words.length <= skippedLines.length && UNDECODED_CHARACTER.test(text)) {

@@ -39,7 +39,7 @@ export function parseCount(field) {
 }
 
 /** Returns undefined for a missing `count` and for a negative one, which is a log probability. */
-export function toFrequency(count, {isForeign}) {
+export function toFrequency({count, isForeign}) {
   const maxFrequency = isForeign ? MAX_FOREIGN_FREQUENCY : MAX_FREQUENCY;
   return count >= 0
     ? Math.min(Math.max(Math.round(count), 1), maxFrequency)

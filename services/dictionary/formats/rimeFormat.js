@@ -1,4 +1,4 @@
-import {parseCount, toFrequency} from './fields.js';
+import {parseCount} from './fields.js';
 
 const EXPORT_HEADER = '# Rime user dictionary export';
 const SNAPSHOT_HEADER = '# Rime user dictionary';
@@ -66,7 +66,13 @@ export function createRimeReader(lines) {
     if (count < 0) {
       return {skipReason: 'deletedWord'};
     }
-    const freq = toFrequency(count, {isForeign: true}) ?? 1;
-    return {hanzi, reading, freq, isReadingOptional: true};
+    // A dict.yaml can be a whole lexicon, so a row without a weight gets no priority.
+    return {
+      hanzi,
+      reading,
+      count: count || 1,
+      isForeign: true,
+      isReadingOptional: true,
+    };
   };
 }

@@ -10,6 +10,8 @@ const COMMENT = /^\s*"?#/;
 const PRODUCT_HEADER = /^"?(MJSR version|sep=)/;
 /** vChewing's first line is written in mathematical monospace letters. */
 const VCHEWING_MARKER = /^#.*[\u{1d670}-\u{1d6a3}]/u;
+/** The first line of chewing-cli's CSV, and of its history dump. */
+const CHEWING_MARKER = /^詞\(phrase\)|^#[ =]*(params|unigrams)/;
 /** KeyKey's encrypted block, and the sections of a Chewing history that follow its words. */
 const NON_WORD_SECTION_START =
   /^(<database>|#[ =]*(bigrams|corrections)[ =]*$)/;
@@ -29,6 +31,7 @@ export function createTableReader(lines) {
         parseHeader(line),
     );
   const isVChewing = VCHEWING_MARKER.test(lines[0]);
+  const isChewing = CHEWING_MARKER.test(lines[0]);
   let header = null;
   let isInNonWordSection = false;
 
@@ -54,7 +57,7 @@ export function createTableReader(lines) {
     }
     const row = readTableRow(line, header);
     if (row) {
-      return row;
+      return isChewing ? {...row, isForeign: true} : row;
     }
     const nextHeader = parseHeader(line);
     header = nextHeader ?? header;

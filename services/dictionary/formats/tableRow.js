@@ -1,10 +1,5 @@
 import {splitFields} from './delimitedText.js';
-import {
-  isReadingField,
-  isZhuyinField,
-  parseCount,
-  toFrequency,
-} from './fields.js';
+import {isReadingField, isZhuyinField, parseCount} from './fields.js';
 
 const DELIMITERS = ['\t', ',', ';', '，', '|'];
 
@@ -49,7 +44,7 @@ function createRow({hanzi = '', reading, countField = '', isCountFirst}) {
   }
   // Chewing writes the count before the reading, and Rime writes Pinyin.
   const isForeign = isCountFirst || !isZhuyinField(reading);
-  return {hanzi, reading, freq: toFrequency(count, {isForeign})};
+  return {hanzi, reading, count, isForeign};
 }
 
 function readNamedFields(fields, {wordIndex, readingIndex, countIndex}) {
@@ -57,7 +52,6 @@ function readNamedFields(fields, {wordIndex, readingIndex, countIndex}) {
     hanzi: fields[wordIndex],
     reading: fields[readingIndex],
     countField: fields[countIndex],
-    isCountFirst: countIndex < readingIndex,
   });
 }
 
