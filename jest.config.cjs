@@ -10,6 +10,11 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/support/setup.js',
   ],
+  // Jest's "node" export condition would pick a build that the phone does not run.
+  moduleNameMapper: {
+    '^@exodus/bytes/utf16\\.js$':
+      '<rootDir>/node_modules/@exodus/bytes/utf16.native.js',
+  },
   transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
     pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES}|`),
   ),
