@@ -61,6 +61,7 @@ export default function PracticeChat() {
           style={[styles.input, {borderColor: colors.outline}]}
         />
         <IconButton
+          testID="sendButton"
           icon="send"
           size={22}
           color="onAccent"

@@ -16,6 +16,8 @@ import {
 } from '../../engine/input/modifiers.js';
 import {MODIFIER_BITS, NAMED_KEY_USAGES} from './hidKeyboard.js';
 
+const CTRL_KEY_BY_ACTION = {cut: 'x', copy: 'c', paste: 'v'};
+
 function createHostKey(key, modifierNames) {
   const modifierBits = modifierNames.reduce(
     (bits, name) => bits | (MODIFIER_BITS[name] ?? 0),
@@ -27,11 +29,14 @@ function createHostKey(key, modifierNames) {
 function resolveHostKey(keystroke, profile) {
   const {key, character, altCharacter, hasAlt, hasShift, heldNames} = keystroke;
   const modifierNames = hasShift ? [...heldNames, 'Shift'] : heldNames;
-  const cursorKey = keystroke.bindings
-    .map(binding => CURSOR_DIRECTIONS[findShortcutAction(profile, binding)])
+  const action = keystroke.bindings
+    .map(binding => findShortcutAction(profile, binding))
     .find(Boolean);
-  if (cursorKey) {
-    return createHostKey(cursorKey, hasShift ? ['Shift'] : []);
+  if (action in CURSOR_DIRECTIONS) {
+    return createHostKey(CURSOR_DIRECTIONS[action], hasShift ? ['Shift'] : []);
+  }
+  if (action in CTRL_KEY_BY_ACTION) {
+    return createHostKey(CTRL_KEY_BY_ACTION[action], ['Ctrl']);
   }
   // The phone's Alt selects the printed symbol. The host's Alt is on the screen.
   if (hasAlt && altCharacter) {

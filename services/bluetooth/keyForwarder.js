@@ -68,6 +68,8 @@ export function createKeyForwarder({bt, settings, buildInfo}) {
   function pressKey(key, modifierBits = 0) {
     const {latchedModifiers} = store.getState();
     flushPendingSymbol();
+    // Any key other than a Zhuyin symbol ends the syllable.
+    translation = INITIAL_TRANSLATION;
     store.setState({latchedModifiers: 0});
     sendKey(key, modifierBits | latchedModifiers);
   }
