@@ -81,6 +81,7 @@ export function layOutSlots(candidates, {width, height}) {
       width: widths[slotIndex],
       height,
     },
+    ignoresDrags: true,
     action: {type: 'selectCandidate', slotIndex},
     longPressAction: isLearned ? {type: 'requestForget', slotIndex} : null,
   }));

@@ -126,6 +126,7 @@ export const PAD_SPACE_KEY = createKey('Space', {
 export const ENTER_KEY = createKey('Enter', {
   span: 1.5,
   variant: 'accent',
+  ignoresDrags: true,
   getFace: ({mode, field: {enterAction}}) =>
     mode === 'idle'
       ? {

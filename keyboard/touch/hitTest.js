@@ -1,26 +1,30 @@
-/** A finger that has slid farther than this from every target, in dp, types nothing. */
-const MAX_TARGET_DISTANCE = 56;
+/** A finger that has slid farther than this above or below every target, in dp, types nothing. */
+const MAX_VERTICAL_DISTANCE = 40;
 
-function getDistance({left, top, width, height}, {x, y}) {
-  return Math.hypot(
-    Math.max(left - x, 0, x - left - width),
-    Math.max(top - y, 0, y - top - height),
+function getHorizontalDistance({frame: {left, width}}, x) {
+  return Math.max(left - x, 0, x - left - width);
+}
+
+function getVerticalDistance({frame: {top, height}}, y) {
+  return Math.max(top - y, 0, y - top - height);
+}
+
+/** Returns the target in `row` that is nearest to `x`. `row` is not empty. */
+export function findTargetInRow(row, x) {
+  const distances = row.map(target => getHorizontalDistance(target, x));
+  return row[distances.indexOf(Math.min(...distances))];
+}
+
+/** Returns the target under a finger, or null. A margin belongs to the nearest target of its row. */
+export function findTouchedTarget(targets, {x, y}) {
+  const rowDistance = Math.min(
+    ...targets.map(target => getVerticalDistance(target, y)),
   );
-}
-
-/** Returns the target whose `frame` is nearest to `point`. `targets` is not empty. */
-export function findNearestTarget(targets, point) {
-  const distances = targets.map(({frame}) => getDistance(frame, point));
-  return targets[distances.indexOf(Math.min(...distances))];
-}
-
-/** Returns the target that a finger at `point` means, or null. Margins belong to the nearest key. */
-export function findTouchedTarget(targets, point) {
-  if (targets.length === 0) {
+  if (rowDistance > MAX_VERTICAL_DISTANCE) {
     return null;
   }
-  const target = findNearestTarget(targets, point);
-  return getDistance(target.frame, point) <= MAX_TARGET_DISTANCE
-    ? target
-    : null;
+  const row = targets.filter(
+    target => getVerticalDistance(target, y) === rowDistance,
+  );
+  return findTargetInRow(row, x);
 }

@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {classifySwipe} from '../../engine/input/gestures/classifySwipe.js';
 import {isGestureAreaActive} from '../../engine/input/gestures/gestureArea.js';
-import {findNearestTarget, findTouchedTarget} from './hitTest.js';
+import {findTargetInRow, findTouchedTarget} from './hitTest.js';
 import {INITIAL_TOUCH_STATE, reduceTouch} from './touchTracker.js';
 
 /** The emoji key opens the first of these tabs that exists. */
@@ -87,8 +87,8 @@ export function createTouchController({inputController, imeBridge, settings}) {
     },
     swipe({direction, surface, x}) {
       const bar = surfaces.get('bar');
-      const point = {x: x + surfaces.get(surface).left - bar.left, y: 0};
-      const {slotIndex} = findNearestTarget(bar.targets, point);
+      const barX = x + surfaces.get(surface).left - bar.left;
+      const {slotIndex} = findTargetInRow(bar.targets, barX);
       inputController.applySwipe({direction, slotIndex});
     },
   };

@@ -7,7 +7,8 @@
  *
  * Event: `{type: 'down'|'move'|'up'|'cancel', surface, pointerId, x, y, time}`,
  *   or `{type: 'hold', time}` once `state.touch.holdTime` is reached.
- * Target: `{id, longPressAction, isRepeatable}`, a key or a candidate slot.
+ * Target: `{id, longPressAction, isRepeatable, ignoresDrags}`, a key or a
+ *   candidate slot. With `ignoresDrags`, a failed swipe does not tap it.
  * Effect: `{type: 'contact'|'tap'|'longPress'|'repeat', target, time}`, or
  *   `{type: 'swipe', direction, surface, x}`.
  */
@@ -17,6 +18,9 @@ export const REPEAT_INTERVAL_MS = 50;
 
 /** Movement within this distance, in dp, is a thumb rolling on one spot. */
 const TOUCH_SLOP = 12;
+
+/** A touch that ends farther than this from where it landed, in dp, is a drag. */
+const MIN_DRAG_DISTANCE = 24;
 
 /** A briefer touch types the key that it landed on, however far it skids. */
 const MIN_SLIDE_MS = 150;
@@ -92,11 +96,13 @@ function holdTouch(state, {time}, context) {
 
 function endTouch({touch, lastKeyTime}, {x, y, time}, context) {
   const {surface, origin, startTime, phase} = touch;
+  const deltaX = x - origin.x;
+  const deltaY = y - origin.y;
   const direction =
     phase === 'pending' &&
     context.classifySwipe(surface, {
-      deltaX: x - origin.x,
-      deltaY: y - origin.y,
+      deltaX,
+      deltaY,
       durationMs: time - startTime,
       msSinceLastKey: startTime - lastKeyTime,
     });
@@ -106,9 +112,12 @@ function endTouch({touch, lastKeyTime}, {x, y, time}, context) {
       effects: [{type: 'swipe', direction, surface, x: origin.x}],
     };
   }
+  const isIgnored =
+    Math.hypot(deltaX, deltaY) > MIN_DRAG_DISTANCE &&
+    getTarget(touch, context)?.ignoresDrags;
   return {
     state: {touch: null, lastKeyTime: time},
-    effects: getTapEffects(touch, context),
+    effects: isIgnored ? [] : getTapEffects(touch, context),
   };
 }
 

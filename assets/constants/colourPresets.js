@@ -1,0 +1,68 @@
+/** The designed keyboard colour schemes. Each `id` is a key of the `appearance` preset names. */
+const COLOUR_PRESETS = [
+  {
+    id: 'ink',
+    barBg: '#000000',
+    barText: '#f2f2f2',
+    boxBg: '#141414',
+    boxText: '#f2f2f2',
+    keyBg: '#262626',
+    keyLabel: '#f2f2f2',
+  },
+  {
+    id: 'ocean',
+    barBg: '#0e1c2b',
+    barText: '#e4f1fb',
+    boxBg: '#15293d',
+    boxText: '#e4f1fb',
+    keyBg: '#22405c',
+    keyLabel: '#f0f8ff',
+  },
+  {
+    id: 'taro',
+    barBg: '#201a2b',
+    barText: '#f1eafa',
+    boxBg: '#2b2339',
+    boxText: '#f1eafa',
+    keyBg: '#423657',
+    keyLabel: '#f7f2ff',
+  },
+  {
+    id: 'matcha',
+    barBg: '#e1ebd5',
+    barText: '#22301a',
+    boxBg: '#f7faf2',
+    boxText: '#22301a',
+    keyBg: '#fbfdf8',
+    keyLabel: '#22301a',
+  },
+  {
+    id: 'milkTea',
+    barBg: '#eee0cf',
+    barText: '#3b2a1c',
+    boxBg: '#fbf5ed',
+    boxText: '#3b2a1c',
+    keyBg: '#fffbf5',
+    keyLabel: '#3b2a1c',
+  },
+  {
+    id: 'blossom',
+    barBg: '#f8e2e7',
+    barText: '#41212b',
+    boxBg: '#fff7f9',
+    boxText: '#41212b',
+    keyBg: '#fffbfc',
+    keyLabel: '#41212b',
+  },
+  {
+    id: 'cobalt',
+    barBg: '#e1e8f4',
+    barText: '#17264a',
+    boxBg: '#f8faff',
+    boxText: '#17264a',
+    keyBg: '#ffffff',
+    keyLabel: '#17264a',
+  },
+];
+
+export default COLOUR_PRESETS;
