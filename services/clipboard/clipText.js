@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {MAX_CLIP_LENGTH} from './limits.js';
 
 const PREVIEW_LENGTH = 200;
+const PREVIEW_SCAN_LENGTH = 2000;
 
 /** The rule for stored text. Each message is a key of the `clipboard` error strings. */
 export const clipTextSchema = v.pipe(
@@ -19,7 +20,7 @@ export function validateClipText(text) {
 
 /** The start of `text` on one line, so that a list never lays out a long clip. */
 export function getClipPreview(text) {
-  const line = text.trim().replace(/\s+/g, ' ');
+  const line = text.trim().slice(0, PREVIEW_SCAN_LENGTH).replace(/\s+/g, ' ');
   if (line.length <= PREVIEW_LENGTH) {
     return line;
   }

@@ -24,6 +24,7 @@ export function createClipboard({
     favourites: [],
     hasLoadFailed: false,
   }));
+  let lastTime = 0;
 
   function reload() {
     try {
@@ -56,11 +57,12 @@ export function createClipboard({
   const findById = id => findEntry(entry => entry.id === id);
   const findByText = text => findEntry(entry => entry.text === text);
 
-  /** Later than every history entry, even if the clock was set back. */
+  /** Strictly increasing, even if the clock was set back. */
   function createTimestamp() {
     const [newestEntry] = store.getState().history;
     const newestTime = Date.parse(newestEntry?.createdAt) || 0;
-    return new Date(Math.max(Date.now(), newestTime + 1)).toISOString();
+    lastTime = Math.max(Date.now(), newestTime + 1, lastTime + 1);
+    return new Date(lastTime).toISOString();
   }
 
   function saveEntry(entry) {
@@ -84,13 +86,19 @@ export function createClipboard({
 
   /** The native module has already discarded clips marked as sensitive. */
   function recordClip({text, editor}) {
-    const entry = findByText(text) ?? {text};
-    if (
+    const isRecordable =
       settings.store.getState().clipboardHistoryOn &&
       !describeField(editor).isPrivate &&
-      validateClipText(text) === null &&
-      !entry.pinned
-    ) {
+      validateClipText(text) === null;
+    if (!isRecordable) {
+      return;
+    }
+    if (store.getState().hasLoadFailed) {
+      reload();
+    }
+    // Without the stored entries, a duplicate could not be recognized.
+    const entry = findByText(text) ?? {text};
+    if (!store.getState().hasLoadFailed && !entry.pinned) {
       saveFirstInHistory(entry);
     }
   }
