@@ -10,6 +10,9 @@ import CrashScreen from './screens/CrashScreen.js';
 import StartupScreen from './screens/StartupScreen.js';
 import {createAppServices} from './services/createAppServices.js';
 
+// One element for the app's lifetime: ExpoRoot remounts every screen when it re-renders.
+const ROUTER = <ExpoRoot context={routes} />;
+
 export default function App({startup, platform}) {
   const {status, services} = useStore(startup.store);
   const appServices = useMemo(
@@ -30,9 +33,7 @@ export default function App({startup, platform}) {
   return (
     <GestureHandlerRootView>
       <ServicesProvider services={appServices}>
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          <ExpoRoot context={routes} />
-        </ErrorBoundary>
+        <ErrorBoundary FallbackComponent={CrashScreen}>{ROUTER}</ErrorBoundary>
       </ServicesProvider>
     </GestureHandlerRootView>
   );

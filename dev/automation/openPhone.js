@@ -54,6 +54,8 @@ export async function openPhone(page, {path, settings, phone, prepare} = {}) {
     ...allSettings,
     [PHONE_STATE_KEY]: {foregroundApp: path ? 'bopomelo' : 'chat', ...phone},
   });
+  // Keeps Metro from reloading the page when a file changes.
+  await page.routeWebSocket(/\/(hot|message)/, () => {});
   await page.goto('/');
   await page
     .locator('#bopomelo [role="heading"]')
