@@ -5,10 +5,13 @@ import {parseCase} from './parseCase.js';
 const {t} = createI18n('en');
 
 function getNoticeText({getView, services}) {
-  const {errorCode} = getView();
+  const {errorCode, mode, candidates} = getView();
   const [noticeCode] = services.notices.store.getState().codes;
   if (errorCode) {
     return t(`keyboard:errors.${errorCode}`);
+  }
+  if (mode === 'composing' && candidates.length === 0) {
+    return t('keyboard:noCandidates');
   }
   return noticeCode ? t(`notices:${noticeCode}`) : '';
 }

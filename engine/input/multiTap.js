@@ -10,7 +10,8 @@ export function isMultiTap(previousTap, {layoutKey, eventTime}, multiTapMs) {
   return (
     layoutKey.symbols.length > 1 &&
     previousTap?.layoutKey === layoutKey &&
-    eventTime - previousTap.eventTime <= multiTapMs
+    // Soft and hardware keys may be stamped by different clocks.
+    Math.abs(eventTime - previousTap.eventTime) <= multiTapMs
   );
 }
 

@@ -1,11 +1,6 @@
-import memoizeOne from 'memoize-one';
-import {CLAIMABLE_KEY_CODES} from '../../engine/input/devices/keyCodes.js';
 import {normalizeKeyEvent} from '../../engine/input/devices/normalizeKey.js';
-import {
-  getBoundKeyCodes,
-  resolveProfile,
-} from '../../engine/input/devices/profiles.js';
 import {createEngineRunner} from './engineRunner.js';
+import {createProfileTracker} from './profileTracker.js';
 import {createScreenHooks} from './screenHooks.js';
 import {createSerialQueue} from './serialQueue.js';
 
@@ -23,35 +18,20 @@ export function createInputController(services) {
     notices.show('unexpectedError'),
   );
   let isOwnEditorFocused = false;
-  /** The keyboard that sent the last hardware key. */
-  let inputDevice;
 
+  const profileTracker = createProfileTracker(services);
   const screenHooks = createScreenHooks({
     isOwnEditorFocused: () => isOwnEditorFocused,
     onChange: () => enqueueTask(handleScreenHooksChange),
   });
   const engine = createEngineRunner({...services, getContext});
-  const sendBoundKeyCodes = memoizeOne((profile, hasKeyConsumer) =>
-    imeBridge.setBoundKeyCodes([
-      ...getBoundKeyCodes(profile),
-      ...(hasKeyConsumer ? CLAIMABLE_KEY_CODES : []),
-    ]),
-  );
-
-  function getProfile() {
-    return resolveProfile({
-      settings: settings.store.getState(),
-      buildInfo,
-      inputDevice,
-    });
-  }
 
   function getContext() {
     const practice = screenHooks.getPractice();
     const values = settings.store.getState();
     return {
       settings: practice ? {...values, ...practice.settingOverrides} : values,
-      profile: getProfile(),
+      profile: profileTracker.getProfile(),
       converter,
       clips: clipboard.store.getState(),
       apiLevel: buildInfo.apiLevel,
@@ -59,12 +39,8 @@ export function createInputController(services) {
     };
   }
 
-  /** A key consumer also gets Menu and Ctrl, so that they can be assigned as Sym. */
   function bindKeyCodes() {
-    return sendBoundKeyCodes(
-      getProfile(),
-      screenHooks.getKeyConsumer() !== null,
-    );
+    return profileTracker.bindKeyCodes(screenHooks.getKeyConsumer() !== null);
   }
 
   function handleScreenHooksChange() {
@@ -76,7 +52,7 @@ export function createInputController(services) {
 
   async function handleKey(event) {
     const {sessionId, sequenceNumber} = event;
-    inputDevice = event.device;
+    profileTracker.setInputDevice(event.device);
     bindKeyCodes();
 
     const consumeKey = screenHooks.getKeyConsumer();
@@ -85,7 +61,10 @@ export function createInputController(services) {
       consumeKey(event);
       return;
     }
-    const keyEvent = {type: 'key', ...normalizeKeyEvent(event, getProfile())};
+    const keyEvent = {
+      type: 'key',
+      ...normalizeKeyEvent(event, profileTracker.getProfile()),
+    };
     if (keyEvent.action === 'down') {
       reportPracticeKey(keyEvent);
     }

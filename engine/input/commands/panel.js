@@ -30,10 +30,13 @@ function createClipboardTabs({clips}) {
   return ['history', 'favourites'].map(id => ({id, items: clips[id]}));
 }
 
+/** Passwords and addresses start on the ASCII tab: ！ looks too much like !. */
 function showPanel(state, type, tabs) {
+  const asciiTabIndex = tabs.findIndex(({id}) => id === 'ascii');
+  const tabIndex = state.field.startsInEnglish ? Math.max(asciiTabIndex, 0) : 0;
   return createTransition({
     ...state,
-    panel: {type, tabs, tabIndex: 0, focusedIndex: 0},
+    panel: {type, tabs, tabIndex, focusedIndex: 0},
   });
 }
 
