@@ -19,14 +19,19 @@ const MIGRATIONS = [
     tonelessZhuyin TEXT AS (
       replace(replace(replace(replace(zhuyin, 'ˊ', ''), 'ˇ', ''), 'ˋ', ''), '˙', '')
     ),
-    searchText TEXT AS (
-      ' ' || lower(hanzi) ||
-      ' ' || replace(pinyin || ' ' || replace(pinyin, ' ', ''), 'ü', 'v') ||
-      ' ' || replace(initials, ' ', '') ||
-      ' ' || tonelessZhuyin || ' ' || replace(tonelessZhuyin, ' ', '')
+    zhuyinSearchText TEXT AS (
+      hanzi || ' ' || tonelessZhuyin || ' ' || replace(tonelessZhuyin, ' ', '')
     ),
+    pinyinSearchText TEXT AS (
+      lower(hanzi) || ' ' || replace(
+        pinyin || ' ' || replace(pinyin, ' ', '') || ' ' || replace(initials, ' ', ''),
+        'ü', 'v'
+      )
+    ),
+    -- SQLite does not seek an index by a row value that contains the rowid.
+    insertionOrder INTEGER AS (id),
     UNIQUE (hanzi, zhuyin),
-    UNIQUE (freq, id, searchText)
+    UNIQUE (freq, insertionOrder, pinyinSearchText, zhuyinSearchText)
   );
   CREATE TABLE Bigram (
     prev TEXT NOT NULL,

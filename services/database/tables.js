@@ -15,7 +15,7 @@ export const USER_WORD_TABLE = {
     'createdAt',
   ],
   primaryKey: ['id'],
-  usageKey: ['freq', 'id'],
+  usageKey: ['freq', 'insertionOrder'],
 };
 
 export const BIGRAM_TABLE = {

@@ -68,6 +68,7 @@ export function unpackArchive(bytes, checkpoint) {
     }
     // This unpacks again with no size limit, so it has to come second.
     await JSZip.loadAsync(bytes, {checkCRC32: true});
+    await checkpoint(1);
     return files;
   });
 }
@@ -81,6 +82,8 @@ export function packArchive(files, checkpoint) {
       type: 'uint8array',
       compression: 'DEFLATE',
       compressionOptions: {level: 1},
+      // Otherwise no chunk is emitted until a whole file is compressed.
+      streamFiles: true,
     }),
     (_, progress) => checkpoint(progress),
   );
