@@ -1,5 +1,6 @@
 import {createBackup} from './backup/backup.js';
 import {createBluetooth} from './bluetooth/bluetooth.js';
+import {createTaskRunner} from './database/taskRunner.js';
 import {createDictionaryTransfer} from './dictionary/dictionaryTransfer.js';
 
 /**
@@ -20,5 +21,6 @@ export function createAppServices(
       contacts,
     }),
     subscribeToAppFocus,
+    taskRunner: createTaskRunner(),
   };
 }

@@ -13,10 +13,12 @@ import useStepHint from './useStepHint.js';
 
 // Below this height the word and the chart fit together only if the card is compact.
 const MIN_REGULAR_HEIGHT = 420;
+const COMPACT_CARD_HEIGHT = 76;
 
 export default function Drill({lesson, drillIndex, wrongText, onSubmitText}) {
   const {t} = useTranslation('tutorial');
-  const [isCompact, setIsCompact] = useState(false);
+  const [height, setHeight] = useState(MIN_REGULAR_HEIGHT);
+  const isCompact = height < MIN_REGULAR_HEIGHT;
   const drill = lesson.drills[drillIndex];
   const step = findNextStep(drill, useInputState(), lesson);
   const hint = useStepHint(step, drill.hanzi);
@@ -24,9 +26,7 @@ export default function Drill({lesson, drillIndex, wrongText, onSubmitText}) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="always"
-      onLayout={({nativeEvent}) =>
-        setIsCompact(nativeEvent.layout.height < MIN_REGULAR_HEIGHT)
-      }
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
       contentContainerStyle={styles.content}>
       <HiddenInput onChangeText={onSubmitText} />
       {!isCompact && (
@@ -38,7 +38,11 @@ export default function Drill({lesson, drillIndex, wrongText, onSubmitText}) {
         wrongText={wrongText}
         isCompact={isCompact}
       />
-      <HintedKeyChart letter={step.letter} hint={hint} />
+      <HintedKeyChart
+        letter={step.letter}
+        hint={hint}
+        maxHeight={height - COMPACT_CARD_HEIGHT}
+      />
       <Banner
         icon="lightbulb-outline"
         message={t(`lessons.${lesson.id}.explanation`)}

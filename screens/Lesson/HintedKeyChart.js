@@ -13,6 +13,8 @@ import useTheme from '../../hooks/useTheme.js';
 
 const CHART = getChartGeometry('dachen26');
 const HINT_HEIGHT = 42;
+const MIN_WIDTH = 260;
+const MAX_WIDTH = 420;
 
 /** Returns the centre of the key as a fraction of the chart's width. */
 function getAnchorRatio(letter) {
@@ -21,13 +23,15 @@ function getAnchorRatio(letter) {
 }
 
 /** The key chart with `letter` highlighted, and `hint` in a tooltip above its column. */
-export default function HintedKeyChart({letter, hint}) {
+export default function HintedKeyChart({letter, hint, maxHeight}) {
   const colors = useTheme();
   const {width: windowWidth, fontScale} = useWindowDimensions();
   const containerRef = useRef(null);
   const [frame, setFrame] = useState({pageX: 0, pageY: 0, width: windowWidth});
   const {pageX, pageY, width} = frame;
   const hintHeight = HINT_HEIGHT * fontScale;
+  const fittingWidth = ((maxHeight - hintHeight) * CHART.width) / CHART.height;
+  const maxWidth = Math.min(MAX_WIDTH, Math.max(MIN_WIDTH, fittingWidth));
 
   function measureFrame() {
     containerRef.current.measure((_x, _y, measuredWidth, _height, left, top) =>
@@ -41,7 +45,7 @@ export default function HintedKeyChart({letter, hint}) {
     <View
       ref={containerRef}
       onLayout={measureFrame}
-      style={[styles.container, {paddingTop: hintHeight}]}>
+      style={[styles.container, {maxWidth, paddingTop: hintHeight}]}>
       <KeyChart highlightedLetter={letter} />
       <View
         key={hint}
@@ -92,7 +96,7 @@ export default function HintedKeyChart({letter, hint}) {
 }
 
 const styles = StyleSheet.create({
-  container: {alignSelf: 'center', maxWidth: 420, width: '100%'},
+  container: {alignSelf: 'center', width: '100%'},
   layer: {pointerEvents: 'none', position: 'absolute'},
   anchor: {height: 1, position: 'absolute', width: 1},
   bubble: {

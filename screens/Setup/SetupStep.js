@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {FadeInRight} from 'react-native-reanimated';
 import {SCREEN_PADDING} from '../../assets/constants/dimensions.js';
 import AppText from '../../components/AppText.js';
@@ -35,10 +35,14 @@ const STEPS = {
   },
 };
 
+// On a shorter screen the illustration would push the notes out of view.
+const MIN_ILLUSTRATED_HEIGHT = 480;
+
 export const SETUP_STEP_IDS = Object.keys(STEPS);
 
 export default function SetupStep({stepIndex}) {
   const {t} = useTranslation('setup');
+  const {height} = useWindowDimensions();
   const stepId = SETUP_STEP_IDS[stepIndex];
   const {illustration, noteIcons} = STEPS[stepId];
 
@@ -59,9 +63,11 @@ export default function SetupStep({stepIndex}) {
             {t(`${stepId}.description`)}
           </AppText>
         </View>
-        <Card isPadded aria-hidden style={styles.illustration}>
-          {illustration}
-        </Card>
+        {height >= MIN_ILLUSTRATED_HEIGHT && (
+          <Card isPadded aria-hidden style={styles.illustration}>
+            {illustration}
+          </Card>
+        )}
         <View style={styles.notes}>
           {Object.entries(noteIcons).map(([noteId, icon]) => (
             <View key={noteId} style={styles.note}>

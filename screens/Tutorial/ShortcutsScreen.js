@@ -1,6 +1,7 @@
 import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Keycap from '../../components/Keycap.js';
 import ListRow from '../../components/ListRow.js';
@@ -48,7 +49,8 @@ export default function ShortcutsScreen() {
 
   function renderRow([rowId, actions]) {
     return (
-      <ListRow key={rowId} title={t(rowId)}>
+      <View key={rowId} style={styles.row}>
+        <AppText>{t(rowId)}</AppText>
         <View style={styles.keys}>
           {actions.map(action => (
             <Keycap
@@ -57,7 +59,7 @@ export default function ShortcutsScreen() {
             />
           ))}
         </View>
-      </ListRow>
+      </View>
     );
   }
 
@@ -81,11 +83,15 @@ export default function ShortcutsScreen() {
 }
 
 const styles = StyleSheet.create({
-  keys: {
+  row: {
+    alignItems: 'center',
+    columnGap: 12,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 6,
-    justifyContent: 'flex-end',
-    maxWidth: '58%',
+    justifyContent: 'space-between',
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    rowGap: 8,
   },
+  keys: {flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', gap: 6},
 });
