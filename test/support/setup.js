@@ -28,3 +28,9 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 // These only draw a value that their parent exposes, with animations that outlive a test.
 jest.mock('react-native-switch', () => ({Switch: () => null}));
 jest.mock('react-native-progress', () => ({Bar: () => null}));
+
+// expo-linking reads the scheme from the manifest that a native build embeds.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: routePath => `bopomelo://${routePath}`,
+}));
