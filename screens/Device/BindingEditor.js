@@ -33,6 +33,7 @@ export default function BindingEditor({profile, action, isActive, onSave}) {
   const captureRef = useRef(INITIAL_BINDING_CAPTURE);
   const [pendingPlan, setPendingPlan] = useState(null);
 
+  const isConfirming = Boolean(pendingPlan?.nextProfile);
   const isModifier = action in MODIFIER_BY_ACTION;
   const defaultProfile = getProfile(profile.id);
   const defaultValue = getActionValue(defaultProfile, action);
@@ -54,6 +55,12 @@ export default function BindingEditor({profile, action, isActive, onSave}) {
     onSave(plan.nextProfile.overrides);
   }
 
+  // Key-ups are not captured during the confirmation, so held keys are forgotten.
+  function cancelPlan() {
+    captureRef.current = INITIAL_BINDING_CAPTURE;
+    setPendingPlan(null);
+  }
+
   function handleEvent(event) {
     if (event.type !== 'key') {
       return;
@@ -71,7 +78,7 @@ export default function BindingEditor({profile, action, isActive, onSave}) {
 
   return (
     <>
-      {isActive && <KeyCapture onEvent={handleEvent} />}
+      {isActive && !isConfirming && <KeyCapture onEvent={handleEvent} />}
       <NoKeyboardBanner />
       {pendingPlan?.errorCode && (
         <Banner
@@ -81,12 +88,12 @@ export default function BindingEditor({profile, action, isActive, onSave}) {
           })}
         />
       )}
-      {pendingPlan?.nextProfile ? (
+      {isConfirming ? (
         <BindingConflict
           action={action}
           plan={pendingPlan}
           onConfirm={() => savePlan(pendingPlan)}
-          onCancel={() => setPendingPlan(null)}
+          onCancel={cancelPlan}
         />
       ) : (
         <Card isPadded style={styles.prompt}>

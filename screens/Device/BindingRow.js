@@ -8,11 +8,16 @@ export default function BindingRow({profile, action, onPress}) {
   const getActionKeyLabel = useActionKeyLabel();
   const title = t(`actions.${action}`);
   const keyLabel = getActionKeyLabel(profile, action);
+  const hasExternalSym =
+    profile.externalSymKey !== undefined &&
+    profile.externalSymKey !== profile.symKey;
+  const hintId =
+    action === 'symKey' && hasExternalSym ? 'externalSymKey' : action;
 
   return (
     <ListRow
       title={title}
-      description={t(`actionHints.${action}`, {defaultValue: ''})}
+      description={t(`actionHints.${hintId}`, {defaultValue: ''})}
       aria-label={`${title}: ${keyLabel}`}
       onPress={onPress}>
       <Keycap label={keyLabel} isHighlighted={action in profile.overrides} />

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 22,
     borderRadius: 10,
     borderWidth: 2,
-    gap: 5,
+    gap: 7,
     maxWidth: 380,
     padding: 7,
     paddingBottom: 14,

@@ -49,7 +49,7 @@ export default function PictureKey({keycap, flex, highlight, slotIndex}) {
         highlight && [styles.highlighted, {borderColor: colors.accentText}],
       ]}>
       {icon ? (
-        <Icon name={icon} size={15} color={labelColor} />
+        <Icon name={icon} size={17} color={labelColor} />
       ) : (
         <AppText
           allowFontScaling={false}
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   },
   highlighted: {borderWidth: 1, zIndex: 1},
   character: {fontSize: 13, lineHeight: 17},
-  word: {fontSize: 11, lineHeight: 15},
-  badge: {position: 'absolute', right: -3, top: -7},
+  word: {fontSize: 10, lineHeight: 14},
+  badge: {position: 'absolute', right: -2, top: -6},
 });

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   bar: {
     borderRadius: 6,
     flexDirection: 'row',
-    marginBottom: 5,
+    marginBottom: 2,
     paddingVertical: 7,
   },
   slot: {

@@ -32,6 +32,21 @@ const ANDROID_RELEASES = [
   {apiLevel: 36, emojiVersion: 16},
 ];
 
+/** Emoji that Android's font gained after the rest of their Emoji version. */
+const LATE_EMOJI_BY_API_LEVEL = {
+  26: '👨‍👩‍👦 👩‍❤️‍💋‍👨 👩‍❤️‍👨',
+  29: '🇧🇱 🇧🇶 🇲🇶 🇷🇪 🇹🇫 🇽🇰',
+  30: '🇩🇬 🇪🇦 🇪🇭 🇫🇰 🇬🇫 🇬🇵 🇬🇸 🇲🇫 🇳🇨 🇵🇲 🇼🇫 🇾🇹',
+};
+
+function findFirstRelease(emoji, version) {
+  return (
+    ANDROID_RELEASES.find(({apiLevel}) =>
+      LATE_EMOJI_BY_API_LEVEL[apiLevel]?.split(' ').includes(emoji),
+    ) ?? ANDROID_RELEASES.find(({emojiVersion}) => emojiVersion >= version)
+  );
+}
+
 function appendItem(table, key, item) {
   table[key] = key in table ? `${table[key]} ${item}` : item;
 }
@@ -45,9 +60,7 @@ function buildEmojiTable() {
 
   for (const {emoji, group, version} of orderedEntries) {
     const categoryId = CATEGORY_ID_BY_GROUP[metadata.groups[group]];
-    const release = ANDROID_RELEASES.find(
-      ({emojiVersion}) => emojiVersion >= version,
-    );
+    const release = findFirstRelease(emoji, version);
     if (!categoryId || !release) {
       continue;
     }

@@ -57,7 +57,7 @@ export default [
     ...ON_KEY2,
     settings: {keyBindings: {'blackberry-key2': {cursorUp: 'Sym+i'}}},
     async act(controls) {
-      await openRow(controls, 'shortcuts.title');
+      await openRow(controls, 'shortcuts.description');
       await controls.page.mouse.wheel(0, 120);
     },
   },

@@ -51,6 +51,16 @@ test('swaps two keys when the conflict is confirmed', async () => {
   expect(screen.getByLabelText('Candidate 5: Sym')).toBeOnTheScreen();
 });
 
+test('does not treat Sym as held after a conflicting chord is cancelled', async () => {
+  const {pressKeys, getSettings} = await openEditor('Cut');
+  await pressKeys('Sym+c');
+
+  fireEvent.press(screen.getByText('Cancel'));
+  await pressKeys('q');
+
+  expect(getSettings().keyBindings).toEqual({});
+});
+
 test('explains why a letter cannot be a selection key', async () => {
   const {pressKeys} = await openEditor('Candidate 2');
 

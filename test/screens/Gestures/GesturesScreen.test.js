@@ -6,10 +6,12 @@ import {renderKeyScreen} from '../../support/renderKeyScreen.js';
 const PAD_LAYOUT = {width: 300, height: 180};
 
 /** Drags from the middle column for 120 ms; fireGestureHandler has no duration. */
-function dragOnPad(deltaX, deltaY) {
+async function dragOnPad(deltaX, deltaY) {
   fireEvent(screen.getByTestId('swipePadArea'), 'layout', {
     nativeEvent: {layout: PAD_LAYOUT},
   });
+  // GestureDetector installs the callbacks of a new render in a microtask.
+  await act(() => Promise.resolve());
   const {onBegin, onFinalize} = getByGestureTestId('swipePad').handlers;
   const clock = jest.spyOn(Date, 'now').mockReturnValue(0);
   act(() => onBegin({x: 150, y: 100}));
@@ -58,7 +60,7 @@ describe('touch on the pad', () => {
   ])('a drag of (%i, %i) shows "%s"', async (deltaX, deltaY, expectedText) => {
     await renderKeyScreen('/gestures');
 
-    dragOnPad(deltaX, deltaY);
+    await dragOnPad(deltaX, deltaY);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -71,7 +73,7 @@ describe('touch on the pad', () => {
       'valueChange',
       10,
     );
-    dragOnPad(0, -30);
+    await dragOnPad(0, -30);
 
     expect(screen.getByText('Swipe up')).toBeOnTheScreen();
   });

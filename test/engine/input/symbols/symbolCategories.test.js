@@ -43,6 +43,18 @@ test.each([
   },
 );
 
+test.each([
+  [28, false],
+  [29, true],
+])(
+  "on API level %i, offering Kosovo's flag, which Android added late, is %s",
+  (apiLevel, isExpected) => {
+    const flags = getCategories(apiLevel).find(({id}) => id === 'flags').items;
+
+    expect(flags.includes('🇽🇰')).toBe(isExpected);
+  },
+);
+
 test('omits the recent tab while nothing was used', () => {
   expect(getCategories(34)[0].id).toBe('punctuation');
 });
