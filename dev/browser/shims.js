@@ -23,6 +23,22 @@ function installFonts() {
   }
 }
 
+/** Chromium scrolls a clipping View to reveal a field in a sheet that is still opening. */
+function preventClipScrolling() {
+  document.addEventListener(
+    'scroll',
+    ({target}) => {
+      if (
+        target instanceof HTMLDivElement &&
+        getComputedStyle(target).overflow === 'hidden'
+      ) {
+        target.scrollTop = 0;
+      }
+    },
+    {capture: true},
+  );
+}
+
 function installKeyboardEvents(imeStore) {
   Keyboard.isVisible = () => imeStore.getState().isWindowShown;
   Keyboard.addListener = (eventName, listener) => ({
@@ -43,6 +59,7 @@ function installKeyboardEvents(imeStore) {
 /** `getDisplay` returns the values of Dimensions that differ from the browser window's. */
 export function installShims({imeStore, getDisplay}) {
   installFonts();
+  preventClipScrolling();
   installKeyboardEvents(imeStore);
   document.head.insertAdjacentHTML(
     'beforeend',
