@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import PomeloMark from '../components/PomeloMark.js';
 import useTheme from '../hooks/useTheme.js';
 import BarAlert from './candidateBar/BarAlert.js';
 import BarCaption from './candidateBar/BarCaption.js';
@@ -15,7 +16,9 @@ export default function KeyboardFallback({status, onRetry}) {
   return (
     <View style={[styles.strip, {backgroundColor: colors.keyboard}]}>
       {status === 'starting' ? (
-        <BarCaption message={message} />
+        <BarCaption message={message}>
+          <PomeloMark size={24} />
+        </BarCaption>
       ) : (
         <BarAlert icon="error-outline" message={message}>
           <StripButton label={t('common:retry')} onPress={() => onRetry()} />

@@ -16,7 +16,7 @@ export default function BarAlert({icon, message, children}) {
       <KeyboardText
         size={isShort ? 14 : 12}
         numberOfLines={isShort ? 2 : 3}
-        style={styles.message}>
+        style={[styles.message, !isShort && styles.longMessage]}>
         {message}
       </KeyboardText>
       {children}
@@ -33,4 +33,5 @@ const styles = StyleSheet.create({
     paddingRight: 2,
   },
   message: {flex: 1, marginLeft: 10},
+  longMessage: {lineHeight: 14},
 });

@@ -2,10 +2,17 @@ import {StyleSheet, View} from 'react-native';
 import Icon from '../../components/Icon.js';
 import KeyboardText from '../text/KeyboardText.js';
 
-/** A quiet, centred line in the candidate bar, after an optional `icon` and bold `title`. */
-export default function BarCaption({icon, title, message, ...viewProps}) {
+/** A quiet, centred line in the candidate bar, after optional `children`, `icon` and `title`. */
+export default function BarCaption({
+  icon,
+  title,
+  message,
+  children,
+  ...viewProps
+}) {
   return (
     <View style={styles.caption} {...viewProps}>
+      {children}
       {icon && (
         <Icon
           name={icon}

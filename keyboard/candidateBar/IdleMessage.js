@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import PomeloMark from '../../components/PomeloMark.js';
 import useInputState from '../../store/useInputState.js';
 import ShortcutHints from '../controls/ShortcutHints.js';
 import BarCaption from './BarCaption.js';
@@ -24,7 +25,11 @@ export default function IdleMessage() {
     return <BarCaption icon="visibility-off" message={t('idle.incognito')} />;
   }
   if (!hasHardwareKeyboard || field.isDirect) {
-    return <BarCaption message={t('common:appName')} />;
+    return (
+      <BarCaption message={t('common:appName')}>
+        <PomeloMark size={18} />
+      </BarCaption>
+    );
   }
   const hints = [
     {binding: 'Sym', label: t('idle.symbols')},

@@ -4,15 +4,18 @@ import FittedText from '../text/FittedText.js';
 import KeyboardText from '../text/KeyboardText.js';
 import {estimateEms} from '../text/textWidth.js';
 
-const MAX_HINT_SIZE = 10;
+const MAX_HINT_SIZE = 11;
 const MIN_HINT_SIZE = 8;
+const HINT_MARGIN = 2;
 
 /** A candidate above its key `hint`. The preferred one is what Space commits. */
 export default function SlotFace({slot, hint, isPreferred, isPressed}) {
   const colors = useTheme();
 
   function renderHint() {
-    const fittingSize = Math.floor(slot.frame.width / estimateEms(hint));
+    const fittingSize = Math.floor(
+      (slot.frame.width - HINT_MARGIN) / estimateEms(hint),
+    );
     return (
       <KeyboardText
         size={Math.max(MIN_HINT_SIZE, Math.min(MAX_HINT_SIZE, fittingSize))}
@@ -31,6 +34,11 @@ export default function SlotFace({slot, hint, isPreferred, isPressed}) {
         isPreferred && {backgroundColor: colors.accentTint},
         isPressed && {backgroundColor: colors.track},
       ]}>
+      {slot.hasDivider && (
+        <View
+          style={[styles.divider, {backgroundColor: colors.secondaryText}]}
+        />
+      )}
       <FittedText
         fittedText={slot.fittedText}
         color={isPreferred ? 'accentText' : 'text'}
@@ -50,6 +58,14 @@ const styles = StyleSheet.create({
     marginVertical: 3,
     overflow: 'hidden',
     pointerEvents: 'none',
+  },
+  divider: {
+    bottom: 12,
+    left: 0,
+    opacity: 0.3,
+    position: 'absolute',
+    top: 12,
+    width: 1,
   },
   hint: {lineHeight: 13},
 });

@@ -1,8 +1,9 @@
-import {fitText} from '../text/fitText.js';
+import {fitAlternative, fitText} from '../text/fitText.js';
 import {estimateEms} from '../text/textWidth.js';
 
 const BAR_PADDING = 4;
 const SLOT_PADDING = 6;
+const MIN_SLOT_PADDING = 3;
 const MIN_SLOT_WIDTH = 46;
 /** Slot 1 has the longest key hint. */
 const MIN_FIRST_SLOT_WIDTH = 66;
@@ -47,7 +48,12 @@ function shrinkSlots(naturalWidths, availableWidth) {
   return slots.map(({width}) => width);
 }
 
+/** Slots are equal columns whenever that fits, so that they stay still from key to key. */
 function distributeWidth(naturalWidths, availableWidth) {
+  const columnWidth = availableWidth / naturalWidths.length;
+  if (naturalWidths.every(width => width <= columnWidth)) {
+    return naturalWidths.map(() => columnWidth);
+  }
   const spareWidth = availableWidth - sum(naturalWidths);
   return spareWidth >= 0
     ? naturalWidths.map(width => width + spareWidth / naturalWidths.length)
@@ -65,16 +71,24 @@ export function layOutSlots(candidates, {width, height}) {
     measureSlots(candidates, maxFontSize),
     availableWidth,
   );
+  const isCrowded = maxFontSize < FONT_SIZES[0];
+
+  function fitSlotText(text, slotIndex) {
+    const limits = {
+      width: widths[slotIndex] - 2 * MIN_SLOT_PADDING,
+      maxFontSize,
+    };
+    return slotIndex === 0
+      ? fitText(text, limits)
+      : fitAlternative(text, candidates[0].text, limits);
+  }
 
   return candidates.map(({text, isLearned}, slotIndex) => ({
     id: `candidate-${slotIndex}`,
     slotIndex,
     text,
-    fittedText: fitText(text, {
-      width: widths[slotIndex] - 2 * SLOT_PADDING,
-      maxFontSize,
-      referenceText: candidates[0].text,
-    }),
+    fittedText: fitSlotText(text, slotIndex),
+    hasDivider: isCrowded && slotIndex > 1,
     frame: {
       left: BAR_PADDING + sum(widths.slice(0, slotIndex)),
       top: 0,

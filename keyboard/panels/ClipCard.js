@@ -50,7 +50,7 @@ function ClipCard({id, text, pinned, keyHint, index, isFocused}) {
                 {keyHint.toUpperCase()}
               </KeyboardText>
             )}
-            <KeyboardText size={13.5} numberOfLines={2} style={styles.text}>
+            <KeyboardText size={13} numberOfLines={2} style={styles.text}>
               {preview}
             </KeyboardText>
           </Touchable>
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingLeft: 9,
   },
-  hint: {width: 16},
-  text: {flex: 1},
+  hint: {flexShrink: 0, width: 16},
+  text: {flex: 1, lineHeight: 16},
   menuButton: {width: 32},
 });

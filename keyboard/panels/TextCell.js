@@ -31,7 +31,7 @@ function TextCell({text, keyHint, index, width, isFocused}) {
         {backgroundColor: pressed ? colors.pressedKey : colors.key},
         isFocused && [styles.focused, {outlineColor: colors.accentText}],
       ]}>
-      <FittedText fittedText={fittedText} />
+      <FittedText fittedText={fittedText} isSystemFont />
       {keyHint && (
         <KeyboardText size={9} color="secondaryText" isBold style={styles.hint}>
           {keyHint.toUpperCase()}

@@ -1,14 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 import ZhuyinSymbol from '../../components/ZhuyinSymbol.js';
 import useTheme from '../../hooks/useTheme.js';
+import {getPhoneticText} from '../../services/input/inputView.js';
 import KeyboardText from '../text/KeyboardText.js';
 import {fitComposition} from './fitComposition.js';
 
 const LEFT_PADDING = 12;
-const PINYIN_MARGIN = 5;
+const PINYIN_GAP = 5;
 
 /** The part of the box's width that holds no text. */
-export const BOX_SPACING = LEFT_PADDING + PINYIN_MARGIN;
+export const BOX_SPACING = LEFT_PADDING + PINYIN_GAP;
 
 /** The typed symbols and their Pinyin. The label has the whole text, however little of it fits. */
 export default function PhoneticBox({symbols, pinyin, width}) {
@@ -19,16 +20,21 @@ export default function PhoneticBox({symbols, pinyin, width}) {
     <View
       testID="phoneticBox"
       accessible
-      aria-label={`${symbols.join('')} [${pinyin}]`}
-      style={styles.box}>
-      {fitted.symbols.map((symbol, index) => (
-        <ZhuyinSymbol
-          key={index}
-          symbol={symbol}
-          size={fitted.symbolSize}
-          color={colors.text}
-        />
-      ))}
+      aria-label={getPhoneticText({mode: 'composing', symbols, pinyin})}
+      style={[
+        styles.box,
+        fitted.isStacked ? styles.stacked : styles.singleLine,
+      ]}>
+      <View style={styles.symbols}>
+        {fitted.symbols.map((symbol, index) => (
+          <ZhuyinSymbol
+            key={index}
+            symbol={symbol}
+            size={fitted.symbolSize}
+            color={colors.text}
+          />
+        ))}
+      </View>
       <KeyboardText
         size={fitted.pinyinSize}
         color="secondaryText"
@@ -41,12 +47,9 @@ export default function PhoneticBox({symbols, pinyin, width}) {
 }
 
 const styles = StyleSheet.create({
-  box: {
-    alignItems: 'center',
-    flex: 1,
-    flexDirection: 'row',
-    overflow: 'hidden',
-    paddingLeft: LEFT_PADDING,
-  },
-  pinyin: {flexShrink: 1, marginLeft: PINYIN_MARGIN},
+  box: {flex: 1, overflow: 'hidden', paddingLeft: LEFT_PADDING},
+  singleLine: {alignItems: 'center', flexDirection: 'row', gap: PINYIN_GAP},
+  stacked: {paddingBottom: 2},
+  symbols: {alignItems: 'center', flexDirection: 'row'},
+  pinyin: {flexShrink: 1},
 });

@@ -1,36 +1,29 @@
 import {estimateEms, truncateStart} from '../text/textWidth.js';
 
-const REGULAR_SIZES = {symbolSize: 17, pinyinSize: 14};
-const COMPACT_SIZES = {symbolSize: 15, pinyinSize: 12};
+const SINGLE_LINE = {isStacked: false, symbolSize: 17, pinyinSize: 14};
+const STACKED = {isStacked: true, symbolSize: 15, pinyinSize: 11};
 
-/** When both are truncated, the symbols get this share of the width. */
-const SYMBOL_SHARE = 0.65;
-
-/** Returns the width of a composition at its regular size. */
+/** Returns the width of a composition on one line. */
 export function measureComposition({symbols, pinyin}) {
-  const {symbolSize, pinyinSize} = REGULAR_SIZES;
+  const {symbolSize, pinyinSize} = SINGLE_LINE;
   return symbols.length * symbolSize + estimateEms(`[${pinyin}]`) * pinyinSize;
 }
 
-/** Returns `{symbols, pinyin, symbolSize, pinyinSize}` that fit `width`, keeping the end of each. */
+/**
+ * Returns `{symbols, pinyin, isStacked, symbolSize, pinyinSize}` that fit `width`.
+ * A long composition has its Pinyin on a second line, and each line keeps its end.
+ */
 export function fitComposition({symbols, pinyin}, width) {
   if (measureComposition({symbols, pinyin}) <= width) {
-    return {symbols, pinyin, ...REGULAR_SIZES};
+    return {symbols, pinyin, ...SINGLE_LINE};
   }
-  const {symbolSize, pinyinSize} = COMPACT_SIZES;
-  const fullPinyinWidth = estimateEms(`[${pinyin}]`) * pinyinSize;
-  const symbolsWidth = Math.max(width * SYMBOL_SHARE, width - fullPinyinWidth);
-  const visibleSymbols = [
-    ...truncateStart(symbols.join(''), symbolsWidth / symbolSize),
-  ];
-  const pinyinEms =
-    (width - visibleSymbols.length * symbolSize) / pinyinSize -
-    estimateEms('[]');
   const partialSyllable = /^…\S* /;
-
   return {
-    symbols: visibleSymbols,
-    pinyin: truncateStart(pinyin, pinyinEms).replace(partialSyllable, '…'),
-    ...COMPACT_SIZES,
+    symbols: [...truncateStart(symbols.join(''), width / STACKED.symbolSize)],
+    pinyin: truncateStart(pinyin, width / STACKED.pinyinSize).replace(
+      partialSyllable,
+      '…',
+    ),
+    ...STACKED,
   };
 }

@@ -36,6 +36,10 @@ export default function KeyLegend({softKey: {variant, frame}, face}) {
     );
   }
   return (
-    <KeyboardText size={label.length === 1 ? 21 : 14}>{label}</KeyboardText>
+    <KeyboardText
+      size={label.length === 1 ? 20 : 14}
+      isSystemFont={!/[a-z\d]/i.test(label)}>
+      {label}
+    </KeyboardText>
   );
 }

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   short: {marginVertical: 2.5},
-  hint: {position: 'absolute', right: 4, top: 2},
+  hint: {position: 'absolute', right: 3, top: 1},
   hintIcon: {position: 'absolute', right: 3, top: 3},
 });

@@ -75,7 +75,12 @@ const OPERATOR_LABELS = {'-': '−', '*': '×', '/': '÷'};
 
 /** The row of keys below the symbol panel. */
 export const PANEL_KEY_ROWS = [
-  [CLOSE_PANEL_KEY, {...SPACE_KEY, span: 5.5}, BACKSPACE_KEY, ENTER_KEY],
+  [
+    CLOSE_PANEL_KEY,
+    {...PAD_SPACE_KEY, span: 5.5, variant: 'character'},
+    BACKSPACE_KEY,
+    ENTER_KEY,
+  ],
 ];
 
 function createBottomRow(leadingKeys, {language, field}) {

@@ -19,5 +19,5 @@ export default function FittedText({
 }
 
 const styles = StyleSheet.create({
-  twoLines: {lineHeight: 15.5, paddingHorizontal: 3},
+  twoLines: {lineHeight: 15, paddingHorizontal: 3},
 });

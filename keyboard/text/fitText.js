@@ -6,10 +6,16 @@ import {
   truncateStart,
 } from './textWidth.js';
 
-const MIN_SINGLE_LINE_FONT_SIZE = 15;
-const TWO_LINE_FONT_SIZE = 13;
+const MIN_FONT_SIZE = 13;
+const EXCERPT_FONT_SIZE = 15;
 
-/** Returns the part of `text` that starts just before it departs from `referenceText`. */
+/** Returns `text` on one line in the largest font that fits, or null. */
+function shrinkToFit(text, {width, maxFontSize}) {
+  const fontSize = Math.min(maxFontSize, Math.floor(width / estimateEms(text)));
+  return fontSize >= MIN_FONT_SIZE ? {text, fontSize, lineCount: 1} : null;
+}
+
+/** Returns the part of `text` where it departs from `referenceText`, or else its end. */
 function excerptDifference(text, referenceText, maxEms) {
   const graphemes = splitGraphemes(text);
   const referenceGraphemes = splitGraphemes(referenceText);
@@ -17,8 +23,8 @@ function excerptDifference(text, referenceText, maxEms) {
     (grapheme, index) => grapheme !== referenceGraphemes[index],
   );
   const excerpt =
-    differenceIndex > 1
-      ? ELLIPSIS + graphemes.slice(differenceIndex - 1).join('')
+    differenceIndex > 0
+      ? ELLIPSIS + graphemes.slice(differenceIndex).join('')
       : text;
   return differenceIndex === -1 || estimateEms(excerpt) <= maxEms
     ? truncateStart(text, maxEms)
@@ -26,19 +32,30 @@ function excerptDifference(text, referenceText, maxEms) {
 }
 
 /**
- * Returns `{text, fontSize, lineCount}` that fits `width`: first by a smaller
- * font, then on two lines, and last by truncation. Truncated text keeps its
- * end, or the part that differs from `referenceText`.
+ * Returns `{text, fontSize, lineCount}` that fits `limits`, `{width, maxFontSize}`:
+ * first by a smaller font, then on two lines, and last by dropping its start.
  */
-export function fitText(text, {width, maxFontSize, referenceText = text}) {
-  const fontSize = Math.min(maxFontSize, Math.floor(width / estimateEms(text)));
-  if (fontSize >= MIN_SINGLE_LINE_FONT_SIZE) {
-    return {text, fontSize, lineCount: 1};
-  }
-  const maxEms = 2 * Math.floor(width / TWO_LINE_FONT_SIZE);
-  return {
-    text: excerptDifference(text, referenceText, maxEms),
-    fontSize: TWO_LINE_FONT_SIZE,
-    lineCount: 2,
-  };
+export function fitText(text, limits) {
+  return (
+    shrinkToFit(text, limits) ?? {
+      text: truncateStart(text, 2 * Math.floor(limits.width / MIN_FONT_SIZE)),
+      fontSize: MIN_FONT_SIZE,
+      lineCount: 2,
+    }
+  );
+}
+
+/** Like `fitText`, but on one line that shows how `text` differs from `referenceText`. */
+export function fitAlternative(text, referenceText, limits) {
+  return (
+    shrinkToFit(text, limits) ?? {
+      text: excerptDifference(
+        text,
+        referenceText,
+        limits.width / EXCERPT_FONT_SIZE,
+      ),
+      fontSize: EXCERPT_FONT_SIZE,
+      lineCount: 1,
+    }
+  );
 }

@@ -39,7 +39,7 @@ function deriveAccent(colourScheme, palette) {
   if (getChroma(source) < MIN_ACCENT_CHROMA) {
     return palette.accent;
   }
-  return colord({h: colord(source).hue(), s: 78, l: 70}).toHex();
+  return colord({h: colord(source).hue(), s: 64, l: 72}).toHex();
 }
 
 /** Returns `shade` of `background`, unless `text` would be unreadable on it. */

@@ -4,15 +4,11 @@ import {StyleSheet} from 'react-native';
 import ColorPicker, {HueSlider, Panel1} from 'reanimated-color-picker';
 import {CARD_RADIUS, PILL_RADIUS} from '../../assets/constants/dimensions.js';
 import AppButton from '../../components/AppButton.js';
-import Banner from '../../components/Banner.js';
 import SegmentedControl from '../../components/SegmentedControl.js';
 import Sheet from '../../components/Sheet.js';
-import {
-  ensureContrast,
-  getContrast,
-  MIN_CONTRAST,
-} from '../../keyboard/theme/contrast.js';
+import {ensureContrast} from '../../keyboard/theme/contrast.js';
 import {findColourPair, isPairReadable} from './colourPairs.js';
+import ContrastStatus from './ContrastStatus.js';
 import HexField from './HexField.js';
 import KeyboardPreview from './KeyboardPreview.js';
 
@@ -36,6 +32,10 @@ export default function ColourSheet({
 
   function setColour(key, colour) {
     setDraft(currentDraft => ({...currentDraft, [key]: colour}));
+  }
+
+  function fixTextColour() {
+    setColour(textKey, ensureContrast(draft[textKey], draft[backgroundKey]));
   }
 
   function saveDraft() {
@@ -76,23 +76,11 @@ export default function ColourSheet({
         colour={draft[colourKey]}
         onChange={colour => setColour(colourKey, colour)}
       />
-      {!isReadable && (
-        <Banner
-          isError
-          icon="contrast"
-          message={t('contrast.warning', {
-            ratio: getContrast(draft[textKey], draft[backgroundKey]),
-            minimum: MIN_CONTRAST,
-          })}
-          actionLabel={t('contrast.fix')}
-          onAction={() =>
-            setColour(
-              textKey,
-              ensureContrast(draft[textKey], draft[backgroundKey]),
-            )
-          }
-        />
-      )}
+      <ContrastStatus
+        text={draft[textKey]}
+        background={draft[backgroundKey]}
+        onFix={fixTextColour}
+      />
       <AppButton
         variant={isReadable ? 'primary' : 'secondary'}
         label={t(isReadable ? 'common:save' : 'contrast.saveAnyway')}

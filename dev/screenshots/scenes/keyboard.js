@@ -1,8 +1,11 @@
 const TOUCHSCREEN = {hasHardwareKeyboard: false};
 
+/** The longest timeout, so that a slow machine still makes a double tap. */
+const MULTI_TAP_MS = 1500;
+
 const SHORT_SENTENCE_KEYS = 'j i v u l l t t z o o';
 const LONG_SENTENCE_KEYS =
-  'j i a p a u n n w w u o o v u wait:600 u j n o o w u o o y i i w w i i q o t t k t o o r u o o a u o o';
+  'j i a p a u n n w w u o o j o o g l l y i i w w i i q o t t k t o o r u o o a u o o';
 
 async function addSampleClips({services, platform}) {
   const {simulator} = platform.imeModule;
@@ -45,6 +48,14 @@ async function holdTarget({page}, testId) {
 }
 
 const STRIP_SCENES = [
+  {
+    name: 'starting',
+    prepare: ({phone}) => phone.startup.store.setState({status: 'starting'}),
+  },
+  {
+    name: 'startup-failure',
+    prepare: ({phone}) => phone.startup.store.setState({status: 'failed'}),
+  },
   {name: 'idle'},
   {name: 'abbreviation', act: createTypingAct('f d')},
   {
@@ -59,7 +70,7 @@ const STRIP_SCENES = [
   },
   {name: 'predictions', act: createTypingAct('j i a p Space Alt')},
   {name: 'locked-modifiers', act: createTypingAct('Shift Shift Alt Alt')},
-  {name: 'calculator', act: createTypingAct('= 1 2 * 3 + 4')},
+  {name: 'calculator', act: createTypingAct('= 1 2 Shift+8 3 Shift+= 4')},
   {name: 'calculator-error', act: createTypingAct('= 5 / 0')},
   {name: 'impossible-sequence', act: createTypingAct('d d q')},
   {
@@ -172,12 +183,16 @@ const SOFT_KEY_SCENES = [
   },
 ].map(scene => ({...scene, phone: {...TOUCHSCREEN, ...scene.phone}}));
 
-function prefixNames(prefix, scenes) {
-  return scenes.map(scene => ({...scene, name: `${prefix}-${scene.name}`}));
+function groupScenes(prefix, scenes) {
+  return scenes.map(scene => ({
+    ...scene,
+    name: `${prefix}-${scene.name}`,
+    settings: {multiTapMs: MULTI_TAP_MS, ...scene.settings},
+  }));
 }
 
 export default [
-  ...prefixNames('keyboard-strip', STRIP_SCENES),
-  ...prefixNames('keyboard-panel', PANEL_SCENES),
-  ...prefixNames('keyboard-soft', SOFT_KEY_SCENES),
+  ...groupScenes('keyboard-strip', STRIP_SCENES),
+  ...groupScenes('keyboard-panel', PANEL_SCENES),
+  ...groupScenes('keyboard-soft', SOFT_KEY_SCENES),
 ];

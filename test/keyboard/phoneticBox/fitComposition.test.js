@@ -9,6 +9,13 @@ test('leaves a composition that fits unchanged', () => {
   expect(fitComposition(LONG_COMPOSITION, 800)).toMatchObject(LONG_COMPOSITION);
 });
 
+test('moves the whole Pinyin to a second line when one line is too short', () => {
+  expect(fitComposition(LONG_COMPOSITION, 300)).toMatchObject({
+    ...LONG_COMPOSITION,
+    isStacked: true,
+  });
+});
+
 test('keeps the last symbols of a long composition', () => {
   expect(fitComposition(LONG_COMPOSITION, 220).symbols.join('')).toMatch(
     /^….*ㄐㄧㄢㄇㄧㄢ$/,
@@ -16,5 +23,5 @@ test('keeps the last symbols of a long composition', () => {
 });
 
 test('keeps the last whole syllables of long Pinyin', () => {
-  expect(fitComposition(LONG_COMPOSITION, 220).pinyin).toBe('…jian mian');
+  expect(fitComposition(LONG_COMPOSITION, 70).pinyin).toBe('…jian mian');
 });

@@ -97,7 +97,7 @@ test('points out an unreadable pair before it is saved', async () => {
 
   await enterColour('Soft key label', '#dddddd');
 
-  expect(screen.getByText(/This text is hard to read/)).toBeOnTheScreen();
+  expect(screen.getByText('Hard to read')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Save anyway'})).toBeOnTheScreen();
 });
 
@@ -105,7 +105,7 @@ test('fixes the text colour of an unreadable pair', async () => {
   const getSettings = await renderAppearance();
   await enterColour('Soft key background', '#202040');
 
-  await pressControl('Fix the text colour');
+  await pressControl('Fix text');
   await pressControl('Save');
 
   expect(isReadable(getSettings().colourScheme.keyLabel, '#202040')).toBe(true);
