@@ -1,16 +1,13 @@
-// Converts the key runs of the phonetic box into candidates.
+// Converts the key runs of the phonetic box into candidates. See docs/conversion.md.
 
-import {createCandidate} from './candidates/candidate.js';
-import {listPaths} from './candidates/candidateList.js';
-import {
-  formatPinyin,
-  listSymbols,
-  parseLiteralArcs,
-} from './candidates/phoneticText.js';
+import {createCandidate, getPathArcs} from './candidates/candidate.js';
+import {createCandidateList} from './candidates/candidateList.js';
+import {formatPinyin, listSymbols} from './candidates/phoneticText.js';
 import {predictWords} from './candidates/prediction.js';
 import {getTopRankFrequency} from './candidates/wordRanking.js';
 import {expandKeyRuns, getRemainingKeyRuns} from './lattice/keyPresses.js';
-import {createDecoder} from './search/decoder.js';
+import {traceLiteralArcs} from './lattice/literalParse.js';
+import {createLatticeCache} from './search/latticeCache.js';
 import {createUserLexicon} from './userLexicon.js';
 import {createUserModel} from './userModel.js';
 
@@ -33,63 +30,63 @@ function createInvalidConversion(keyRuns) {
   };
 }
 
+function createConversion(keyRuns, presses, lattice, lexicon) {
+  const {count, getPaths} = createCandidateList(lattice, lexicon);
+  const [firstPath = []] = getPaths(0, 1);
+  const arcs = traceLiteralArcs(lattice, getPathArcs(firstPath));
+
+  function toCandidate(path) {
+    return createCandidate(path, lexicon, end =>
+      getRemainingKeyRuns(keyRuns, presses, end - lattice.origin),
+    );
+  }
+
+  return {
+    isValid: true,
+    symbols: listSymbols(arcs),
+    pinyin: formatPinyin(arcs),
+    candidateCount: count,
+    getCandidates: (startIndex, pageSize) =>
+      getPaths(startIndex, pageSize).map(toCandidate),
+    getLeadingWord: () =>
+      count > 0 ? toCandidate(firstPath.slice(0, 1)) : null,
+  };
+}
+
 export function createConverter({conversionData, userLexicon}) {
   const userResources = createResources(conversionData, userLexicon);
   const anonymousResources = createResources(
     conversionData,
     createUserLexicon(),
   );
-  let decoderKey = null;
-  let decodePresses = null;
+  let cacheKey = null;
+  let getLattice = null;
 
+  /** With `userWordsOn` false, the user's words and bigrams are left out. */
   function convert(
     keyRuns,
-    {
-      abbrevOn,
-      toneOptional,
-      singleTapOn,
-      previousWords = [],
-      userWordsOn = true,
-    },
+    {previousWords = [], userWordsOn = true, ...settings},
   ) {
-    const resources = userWordsOn ? userResources : anonymousResources;
+    const {abbrevOn, singleTapOn} = settings;
+    // Single-tap mode has no tone keys.
     const options = {
       abbrevOn,
-      toneOptional: toneOptional || singleTapOn,
       singleTapOn,
-      previousWords,
+      toneOptional: settings.toneOptional || singleTapOn,
     };
-    const key = JSON.stringify([
-      options,
-      userWordsOn,
-      userLexicon.getVersion(),
-    ]);
-    if (key !== decoderKey) {
-      decoderKey = key;
-      decodePresses = createDecoder(resources, options);
-    }
-
-    const presses = expandKeyRuns(keyRuns);
-    const lattice = decodePresses(presses);
-    if (lattice.literalArc === null) {
-      return createInvalidConversion(keyRuns);
-    }
-    const paths = listPaths(lattice, resources);
-    const arcs = parseLiteralArcs(lattice, paths[0] ?? []);
-    const toCandidate = path =>
-      createCandidate(path, resources.lexicon, pressIndex =>
-        getRemainingKeyRuns(keyRuns, presses, pressIndex),
+    const key = JSON.stringify([options, userWordsOn]);
+    if (key !== cacheKey) {
+      cacheKey = key;
+      getLattice = createLatticeCache(
+        userWordsOn ? userResources : anonymousResources,
+        options,
       );
-    return {
-      isValid: true,
-      symbols: listSymbols(arcs),
-      pinyin: formatPinyin(arcs),
-      candidateCount: paths.length,
-      getCandidates: (startIndex, count) =>
-        paths.slice(startIndex, startIndex + count).map(toCandidate),
-      getLeadingWord: () =>
-        paths.length > 0 ? toCandidate(paths[0].slice(0, 1)) : null,
-    };
+    }
+    const presses = expandKeyRuns(keyRuns);
+    const lattice = getLattice(presses, previousWords);
+    return lattice.literalArcs[lattice.end] === null
+      ? createInvalidConversion(keyRuns)
+      : createConversion(keyRuns, presses, lattice, conversionData.lexicon);
   }
 
   return {

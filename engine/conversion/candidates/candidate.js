@@ -20,7 +20,18 @@ export function getPathText(path, lexicon) {
   return text;
 }
 
-/** The number of presses that `path` covers. */
+/** The syllable arcs of `path`, in order. */
+export function getPathArcs(path) {
+  const arcs = [];
+  for (let index = path.length - 1; index >= 0; index--) {
+    for (let {span} = path[index]; span.length > 0; span = span.previous) {
+      arcs.push(span.arc);
+    }
+  }
+  return arcs.reverse();
+}
+
+/** The column at which `path` ends. */
 export function getPathEnd(path) {
   return path[path.length - 1].span.arc.end;
 }

@@ -1,60 +1,88 @@
-// The order of the candidates. A path is the matches of one candidate.
+/**
+ * The order of the candidates: the words that cover the whole input, with the
+ * best sentence inserted, and then the prefixes. Each text is listed once, and
+ * a page is worked out only when it is asked for.
+ */
 
-import {getSpanArcs} from '../lattice/spans.js';
+import {UNKNOWN_WORD_ID} from '../languageModel/languageModel.js';
 import {INITIALS_TIER, TONELESS_TIER} from '../lattice/toneMatching.js';
-import {findDetours, findLastDifference, tracePath} from '../search/nBest.js';
-import {sortByCost} from '../search/sortByCost.js';
-import {getPathText} from './candidate.js';
+import {getPathArcs, getPathText} from './candidate.js';
+import {findCorrections} from './corrections.js';
+import {listPrefixGroups, mergePrefixGroups} from './prefixWords.js';
 import {rankWholeWords} from './wordRanking.js';
 
-export function listPaths({columns, sentences, wholeWords}, resources) {
-  const end = columns.length - 1;
-  const bestPath =
-    sentences.length > 0 ? tracePath(sentences[0].hypothesis) : [];
-  const bestTier = bestPath.length
-    ? Math.max(...bestPath.map(match => match.tier))
+function getPathTier(path) {
+  return path.length > 0
+    ? Math.max(...path.map(match => match.tier))
     : INITIALS_TIER;
-  const words = rankWholeWords(wholeWords, bestTier, resources);
-  const paths = words.map(match => [match]);
-  const detours = sentences.length > 0 ? findDetours(sentences) : [];
-  const fixes = detours
-    .slice(0, 6)
-    .map(detour => tracePath(findLastDifference(detour)));
-  if (bestPath.length > 1) {
-    const yields = words.some(
-      match =>
-        match.tier < TONELESS_TIER &&
-        (match.word.userWord || bestTier >= TONELESS_TIER),
-    );
-    const second = fixes
-      .filter(path => path.length > 1 && path.at(-1).span.arc.end === end)
-      .slice(0, 1);
-    paths.splice(yields ? 1 : 0, 0, bestPath, ...second);
+}
+
+/** Equal for two paths exactly when their text is equal, like a word's `key`. */
+function getPathKey(path, lexicon) {
+  if (path.length === 1) {
+    return path[0].word.key;
   }
-  paths.push(
-    ...fixes.filter(path => path.at(-1).span.arc.end < end).slice(0, 2),
+  const text = getPathText(path, lexicon);
+  const wordId = lexicon.findWordId(text);
+  return wordId === UNKNOWN_WORD_ID ? text : wordId;
+}
+
+/**
+ * A word that is typed in full stays candidate 1 if it is the user's, or if the
+ * sentence has to ignore a tone or to read a symbol as an abbreviation.
+ */
+function getSentenceIndex(matches, sentenceTier) {
+  const isWordFirst = matches.some(
+    ({tier, word}) =>
+      tier < TONELESS_TIER &&
+      (word.userWord !== null || sentenceTier >= TONELESS_TIER),
   );
-  const boundaries = bestPath
-    .flatMap(match => getSpanArcs(match.span))
-    .map(arc => arc.end);
-  const prefixes = columns
-    .slice(0, end)
-    .flatMap((column, index) =>
-      column.leadingWords.map(({match, cost}) => ({
-        match,
-        cost:
-          5000 +
-          cost -
-          (column.beam.hypotheses[0]?.cost ?? 0) +
-          (boundaries.includes(index) ? 0 : 900),
-      })),
+  return isWordFirst ? 1 : 0;
+}
+
+/** Returns `{count, getPaths(startIndex, count)}`. */
+export function createCandidateList(lattice, lexicon) {
+  const {bestPath} = lattice;
+  const bestTier = getPathTier(bestPath);
+  const matches = rankWholeWords(lattice, bestTier, lexicon);
+  const {secondSentences, prefixes} = findCorrections(lattice, lexicon);
+  const groups = listPrefixGroups(lattice, getPathArcs(bestPath));
+
+  const firstPaths = matches.map(match => [match]);
+  if (bestPath.length > 1) {
+    firstPaths.splice(
+      getSentenceIndex(matches, bestTier),
+      0,
+      bestPath,
+      ...secondSentences,
     );
-  paths.push(
-    ...sortByCost(prefixes, each => each.cost).map(({match}) => [match]),
+  } else {
+    firstPaths.push(...secondSentences);
+  }
+  firstPaths.push(...prefixes);
+
+  const firstKeys = firstPaths.map(path => getPathKey(path, lexicon));
+  const unlistedKeys = new Set(firstKeys);
+  for (const {words} of groups) {
+    for (let index = 0; index < words.length; index++) {
+      unlistedKeys.add(words[index].match.word.key);
+    }
+  }
+  const totalCount = unlistedKeys.size;
+  const paths = firstPaths.filter((_, index) =>
+    unlistedKeys.delete(firstKeys[index]),
   );
-  const texts = new Set();
-  return paths.filter(path => {
-    const text = getPathText(path, resources.lexicon);
-    return !texts.has(text) && texts.add(text);
-  });
+  const prefixMatches = mergePrefixGroups(groups);
+
+  function getPaths(startIndex, count) {
+    while (paths.length < Math.min(startIndex + count, totalCount)) {
+      const match = prefixMatches.next().value;
+      if (unlistedKeys.delete(match.word.key)) {
+        paths.push([match]);
+      }
+    }
+    return paths.slice(startIndex, startIndex + count);
+  }
+
+  return {count: totalCount, getPaths};
 }

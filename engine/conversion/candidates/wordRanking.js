@@ -10,8 +10,8 @@ import {sortByCost} from '../search/sortByCost.js';
 import {NO_ENTRY} from '../userModel.js';
 
 const USER_FREQUENCY_WEIGHT = 2;
-/** Taken from the score of a word that needs another split of a key run. */
-const SPLIT_PENALTY = 1;
+/** Taken from the score of a word that splits a key run or wraps around one. */
+const PRESS_PENALTY = 1;
 /** How many words of a worse tier than the best reading's are listed. */
 const MAX_FALLBACK_COUNT = 5;
 const MAX_SCORE = 2 ** 24;
@@ -25,20 +25,30 @@ function getScore({entryIndex, userWord}, lexicon) {
   );
 }
 
-/** Returns the matches of `wholeWords` by tier, then score, then model cost. */
-export function rankWholeWords(wholeWords, bestTier, {lexicon}) {
-  let fallbackCount = 0;
-  return sortByCost(wholeWords, ({match, cost}) => {
-    const score =
-      getScore(match.word, lexicon) +
-      (match.span.isLiteral ? SPLIT_PENALTY : 0);
-    const rank = (match.tier + 1) * MAX_SCORE - Math.min(score + 1, MAX_SCORE);
-    return rank * MAX_COST + Math.min(cost, MAX_COST - 1);
-  })
-    .map(({match}) => match)
-    .filter(
-      match => match.tier <= bestTier || fallbackCount++ < MAX_FALLBACK_COUNT,
-    );
+/** The best path wins a tie, because its cost is the model's exact one. */
+function getRank({match, cost}, bestMatch, lexicon) {
+  const {word, span, tier} = match;
+  const score =
+    getScore(word, lexicon) - (span.pressCost > 0 ? PRESS_PENALTY : 0);
+  const tieBreaker =
+    word.key === bestMatch?.word.key ? 0 : Math.min(cost, MAX_COST - 1);
+  return (
+    (tier * MAX_SCORE - Math.min(score, MAX_SCORE / 2)) * MAX_COST + tieBreaker
+  );
+}
+
+/** Returns the matches of the whole words by tier, then score, then model cost. */
+export function rankWholeWords({wholeWords, bestPath}, bestTier, lexicon) {
+  const matches = sortByCost(
+    wholeWords.map(each => ({
+      match: each.match,
+      cost: getRank(each, bestPath[0], lexicon),
+    })),
+  ).map(each => each.match);
+  const fallbackIndex = matches.findIndex(match => match.tier > bestTier);
+  return fallbackIndex < 0
+    ? matches
+    : matches.slice(0, fallbackIndex + MAX_FALLBACK_COUNT);
 }
 
 /** The smallest user freq, 1 or more, that ranks a word first among its homophones. */

@@ -49,10 +49,8 @@ export function getRemainingKeyRuns(keyRuns, presses, pressIndex) {
   if (pressIndex === presses.length) {
     return [];
   }
-  const {keySymbols, runIndex, pressCount} = presses[pressIndex];
-  if (pressCount === 1) {
-    return keyRuns.slice(runIndex);
-  }
+  const {runIndex, pressCount} = presses[pressIndex];
+  const {keySymbols} = keyRuns[runIndex];
   const remainingCount = keyRuns[runIndex].pressCount - pressCount + 1;
   const run = createKeyRun(keySymbols, remainingCount);
   // A composition cannot start with a tone mark: R R is then ㄐㄐ, not ˇ.

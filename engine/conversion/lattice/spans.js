@@ -21,7 +21,7 @@ export function createEmptySpan(start) {
     userNode: ROOT_NODE,
     rhymeKey: 0,
     rhymeMask: 0,
-    isLiteral: true,
+    pressCost: 0,
     isPartial: false,
     tonedCost: 0,
     tonelessCost: 0,
@@ -59,7 +59,7 @@ export function extendSpans(columns, arcs, {lexicon, userLexicon}) {
         userNode,
         rhymeKey: appendRhyme(span.rhymeKey, arc.rhyme & arc.rhymeMask),
         rhymeMask: appendRhyme(span.rhymeMask, arc.rhymeMask),
-        isLiteral: span.isLiteral && arc.isLiteral,
+        pressCost: span.pressCost + arc.pressCost,
         isPartial: span.isPartial || arc.isPartial,
         tonedCost,
         tonelessCost,
@@ -68,9 +68,4 @@ export function extendSpans(columns, arcs, {lexicon, userLexicon}) {
     }
   }
   return spans;
-}
-
-/** The syllable arcs of `span`, in order. */
-export function getSpanArcs(span) {
-  return span.length === 0 ? [] : [...getSpanArcs(span.previous), span.arc];
 }

@@ -63,6 +63,7 @@ function createArc({node, start, cost, isLiteral}, end, form, tone) {
     tone,
     isPartial: form in RHYME_MASKS,
     isLiteral,
+    pressCost: cost,
     tonedCost: cost + costs.tonedCost,
     tonelessCost: cost + costs.tonelessCost,
     initialsCost: cost + costs.initialsCost,

@@ -35,6 +35,7 @@ function createMatch(span, reading, word) {
 
 export function createWordLookup(resources, {toneOptional}) {
   const {lexicon, model, userLexicon, userModel} = resources;
+  const {entryStarts, rhymeKeys, wordIds, syllables} = lexicon;
 
   function findUserMatches(span, maxCost, maxCount) {
     const {rhymeKey, rhymeMask} = span;
@@ -62,7 +63,6 @@ export function createWordLookup(resources, {toneOptional}) {
   }
 
   function appendBundledMatches(matches, span, maxCost, maxCount) {
-    const {entryStarts, rhymeKeys, wordIds, syllables} = lexicon;
     const {rhymeKey, rhymeMask} = span;
     const userEntryIndexes = matches.map(match => match.word.entryIndex);
     const end = entryStarts[span.node + 1];
@@ -102,7 +102,7 @@ export function createWordLookup(resources, {toneOptional}) {
    * Returns the `maxCount` most frequent matches, the user's first, among those
    * that can add at most `maxCost` to the cost of `span`.
    */
-  return function findMatches(span, maxCost, maxCount) {
+  function findMatches(span, maxCost, maxCount) {
     const matches =
       span.userNode === NO_NODE
         ? []
@@ -111,5 +111,34 @@ export function createWordLookup(resources, {toneOptional}) {
       appendBundledMatches(matches, span, maxCost, maxCount);
     }
     return matches;
-  };
+  }
+
+  /** The unigram cost of the best word whose rhymes fit `span`, or Infinity. */
+  function getMinWordCost(span) {
+    const {node, rhymeKey, rhymeMask} = span;
+    let cost = 2 ** 29;
+    if (node !== NO_NODE) {
+      const end = entryStarts[node + 1];
+      for (let index = entryStarts[node]; index < end; index++) {
+        if ((rhymeKeys[index] & rhymeMask) === rhymeKey) {
+          cost = model.getUnigramCost(wordIds[index]);
+          break;
+        }
+      }
+    }
+    if (span.userNode !== NO_NODE) {
+      const userWords = userLexicon.getNodeWords(span.userNode);
+      for (let index = userWords.length - 1; index >= 0; index--) {
+        if ((userWords[index].rhymeKey & rhymeMask) === rhymeKey) {
+          return Math.min(
+            cost,
+            userModel.describeWord(userWords[index]).unigramCost,
+          );
+        }
+      }
+    }
+    return cost;
+  }
+
+  return {findMatches, getMinWordCost};
 }

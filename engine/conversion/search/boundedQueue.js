@@ -1,13 +1,13 @@
 /**
  * A priority queue of pairs that keeps the `capacity` cheapest, in order, and
- * none that costs `width` more than the best. Inserting allocates nothing.
- * `maxCost` is the limit that a new pair must stay below.
+ * none that costs `width` more than the best. Inserting allocates nothing. The
+ * caller inserts only a pair whose cost is below `maxCost`.
  */
 export function createBoundedQueue(capacity, width) {
-  const costs = new Int32Array(capacity);
+  const costs = new Array(capacity).fill(0);
   const firsts = new Array(capacity).fill(null);
   const seconds = new Array(capacity).fill(null);
-  const queue = {costs, firsts, seconds, size: 0, maxCost: 0, reset, insert};
+  const queue = {firsts, seconds, size: 0, maxCost: 0, reset, insert};
 
   function reset(maxCost) {
     queue.size = 0;
@@ -24,11 +24,16 @@ export function createBoundedQueue(capacity, width) {
     costs[index] = cost;
     firsts[index] = first;
     seconds[index] = second;
-    queue.maxCost = Math.min(
-      costs[0] + width,
-      queue.maxCost,
-      queue.size === capacity ? costs[capacity - 1] : queue.maxCost,
-    );
+
+    if (cost + width < queue.maxCost) {
+      queue.maxCost = cost + width;
+      while (costs[queue.size - 1] > queue.maxCost) {
+        queue.size--;
+      }
+    }
+    if (queue.size === capacity) {
+      queue.maxCost = costs[capacity - 1];
+    }
   }
 
   return queue;

@@ -1,91 +1,96 @@
 /**
- * The incremental decoder. It keeps one immutable column for each key press, so
- * a key costs one new column however long the composition is. A column holds:
+ * The incremental decoder. A lattice has one immutable column for each key
+ * press, and the next lattice shares them, so a key costs one new column however
+ * long the composition is. A column holds:
  *
  * - `prefixes`, `arcs`, `finalArcs`: its part of the syllable graph
  * - `spans`: the chains of syllables that end here and can start a word
  * - `beam`: the best paths that end here
- * - `leadingWords`: the words that reach here from the first press
- * - `literalArc`: the last syllable of a parse of the box's own symbols
+ *
+ * The composition runs from column `origin` to column `end`.
  */
 
 import {isSamePress} from '../lattice/keyPresses.js';
+import {chooseLiteralArc} from '../lattice/literalParse.js';
 import {createEmptySpan, extendSpans} from '../lattice/spans.js';
 import {
   createEmptyPrefix,
   extendSyllableGraph,
 } from '../lattice/syllableGraph.js';
 import {createWordLookup} from '../lattice/wordLookup.js';
-import {createBeamSearch, getJointCost, UNLIMITED_COST} from './beamSearch.js';
+import {createBeamSearch} from './beamSearch.js';
+import {createScorer, UNLIMITED_COST} from './hypothesis.js';
+import {createLeadingWordLookup} from './leadingWords.js';
+import {tracePath} from './nBest.js';
 import {sortByCost} from './sortByCost.js';
 
-/** An abbreviation lists this many words. Typing more of it finds the rest. */
-const MAX_PARTIAL_MATCH_COUNT = 60;
-/** The rarer words of a span are ordered by their unigram cost plus a back-off. */
-const CONTEXT_MATCH_COUNT = 24;
-const BACKOFF_COST = 100;
 /** How much an incomplete last syllable may cost above the best complete path. */
 const FINAL_WIDTH = 300;
 
+const EMPTY_COLUMN = {
+  press: null,
+  prefixes: [],
+  arcs: [],
+  finalArcs: [],
+  spans: [],
+  beam: [],
+};
+
+/** How many of `presses` equal those of the columns after `start`. */
+export function countSharedPresses({columns, end}, start, presses) {
+  const maxCount = Math.min(presses.length, end - start);
+  let count = 0;
+  while (
+    count < maxCount &&
+    isSamePress(presses[count], columns[start + count + 1].press)
+  ) {
+    count++;
+  }
+  return count;
+}
+
+/** `options` are `{abbrevOn, toneOptional, singleTapOn}`. */
 export function createDecoder(resources, options) {
-  const {model, userModel} = resources;
-  const findMatches = createWordLookup(resources, options);
-  const {createStartBeam, searchColumn} = createBeamSearch(
-    resources,
-    findMatches,
-  );
-  const startBeam = createStartBeam(options.previousWords);
-  const columns = [
-    {
+  const scorer = createScorer(resources);
+  const wordLookup = createWordLookup(resources, options);
+  const searchColumn = createBeamSearch(wordLookup, scorer);
+
+  /** The lattice of no presses, after the hanzi of `previousWords`. */
+  function createLattice(previousWords) {
+    const start = scorer.createStartHypothesis(previousWords);
+    const column = {
+      ...EMPTY_COLUMN,
       prefixes: [createEmptyPrefix(0)],
       spans: [createEmptySpan(0)],
-      beam: startBeam,
-      leadingWords: [],
-      finalArcs: [],
-      literalArc: null,
-    },
-  ];
-
-  /** Returns `{match, cost}` for each word of the spans that start the input. */
-  function findLeadingWords(spans) {
-    const [start] = startBeam.hypotheses;
-    const leadingWords = [];
-    for (const span of spans) {
-      if (span.start > 0) {
-        continue;
-      }
-      const maxCount = span.isPartial ? MAX_PARTIAL_MATCH_COUNT : Infinity;
-      findMatches(span, UNLIMITED_COST, maxCount).forEach((match, index) => {
-        const {word} = match;
-        let cost = word.unigramCost + BACKOFF_COST;
-        if (index < CONTEXT_MATCH_COUNT) {
-          cost = model.estimateCost(startBeam.states, 0, word.wordId);
-          if (word.userWord !== null) {
-            cost = userModel.adaptCost(cost, word, start.successors);
-          }
-        }
-        leadingWords.push({match, cost: cost + getJointCost(start, match)});
-      });
-    }
-    return leadingWords.length > 0
-      ? sortByCost(leadingWords, each => each.cost)
-      : leadingWords;
+      beam: [start],
+    };
+    return {
+      columns: [column],
+      literalArcs: [],
+      origin: 0,
+      end: 0,
+      findLeadingWords: createLeadingWordLookup(wordLookup, scorer, start, 0),
+    };
   }
 
-  /** Prefers a whole syllable to a partial one, then the longer. */
-  function chooseLiteralArc(arcs) {
-    let best = null;
-    for (const arc of arcs) {
-      const isReachable =
-        arc.isLiteral && (arc.start === 0 || columns[arc.start].literalArc);
-      if (isReachable && (!best || arc.start < best.start)) {
-        best = arc;
-      }
-    }
-    return best;
+  /** Drops the columns before `origin`, whose words are now `previousWords`. */
+  function moveOrigin({columns, end}, origin, previousWords) {
+    const start = scorer.createStartHypothesis(previousWords);
+    return {
+      columns: columns.slice().fill(EMPTY_COLUMN, 0, origin),
+      literalArcs: new Array(origin).fill(null),
+      origin,
+      end,
+      findLeadingWords: createLeadingWordLookup(
+        wordLookup,
+        scorer,
+        start,
+        origin,
+      ),
+    };
   }
 
-  function appendColumn(press) {
+  function createColumn(columns, press) {
     const {prefixes, arcs, finalArcs} = extendSyllableGraph(
       columns,
       press,
@@ -93,55 +98,56 @@ export function createDecoder(resources, options) {
     );
     const spans = extendSpans(columns, arcs, resources);
     const beam = searchColumn(columns, spans, UNLIMITED_COST);
-    const leadingWords = findLeadingWords(spans);
-    const literalArc = chooseLiteralArc(arcs);
     spans.push(createEmptySpan(columns.length));
-    columns.push({
-      press,
-      prefixes,
-      spans,
-      beam,
-      leadingWords,
-      finalArcs,
-      literalArc,
-    });
-  }
-
-  function getSentences({hypotheses, states}) {
-    return hypotheses.map(hypothesis => ({
-      hypothesis,
-      cost: hypothesis.cost + model.getEndCost(states, hypothesis.stateOffset),
-    }));
+    return {press, prefixes, arcs, finalArcs, spans, beam};
   }
 
   /**
-   * Returns the lattice of `presses`: its `columns`, the `sentences` that cover
-   * it as `{hypothesis, cost}`, best first, the `wholeWords` that cover it, and
-   * the `literalArc` that ends it, which is null for an impossible sequence.
+   * Returns the lattice of `presses`, sharing the columns of `lattice` that
+   * still hold. It also has:
+   *
+   * - `sentences`: the paths over all of it as `{hypothesis, cost}`, best first
+   * - `bestPath`: the matches of the first; empty if there is none
+   * - `wholeWords`: the words over all of it as `{match, cost}`
+   * - `literalArcs`: see literalParse.js; the last is null for an impossible sequence
    */
-  return function decodePresses(presses) {
-    let sharedCount = 0;
-    while (
-      sharedCount < Math.min(presses.length, columns.length - 1) &&
-      isSamePress(presses[sharedCount], columns[sharedCount + 1].press)
-    ) {
-      sharedCount++;
+  function decodePresses(lattice, presses) {
+    const {origin, findLeadingWords} = lattice;
+    const end = origin + presses.length;
+    const sharedEnd = origin + countSharedPresses(lattice, origin, presses);
+    const columns = lattice.columns.slice(0, sharedEnd + 1);
+    const literalArcs = lattice.literalArcs.slice(0, sharedEnd);
+    while (columns.length <= end) {
+      columns.push(createColumn(columns, presses[columns.length - origin - 1]));
     }
-    columns.length = sharedCount + 1;
-    presses.slice(sharedCount).forEach(appendColumn);
+    while (literalArcs.length <= end) {
+      const {arcs} = columns[literalArcs.length];
+      literalArcs.push(chooseLiteralArc(arcs, literalArcs, origin));
+    }
 
-    const {beam, leadingWords, finalArcs, literalArc} = columns[presses.length];
+    const {finalArcs, spans, beam} = columns[end];
+    literalArcs[end] ??= chooseLiteralArc(finalArcs, literalArcs, origin);
     const finalSpans = extendSpans(columns, finalArcs, resources);
-    const maxCost = (beam.hypotheses[0]?.cost ?? UNLIMITED_COST) + FINAL_WIDTH;
-    const finalBeam = searchColumn(columns, finalSpans, maxCost);
+    const finalBeam = searchColumn(
+      columns,
+      finalSpans,
+      beam.length > 0 ? beam[0].cost + FINAL_WIDTH : UNLIMITED_COST,
+    );
+    const sentences = sortByCost(
+      beam.concat(finalBeam).map(scorer.endSentence),
+    );
     return {
-      columns: columns.slice(),
-      sentences: sortByCost(
-        [...getSentences(beam), ...getSentences(finalBeam)],
-        each => each.cost,
-      ),
-      wholeWords: leadingWords.concat(findLeadingWords(finalSpans)),
-      literalArc: literalArc ?? chooseLiteralArc(finalArcs),
+      columns,
+      literalArcs,
+      origin,
+      end,
+      findLeadingWords,
+      sentences,
+      bestPath:
+        sentences.length > 0 ? tracePath(sentences[0].hypothesis, origin) : [],
+      wholeWords: findLeadingWords(spans).concat(findLeadingWords(finalSpans)),
     };
-  };
+  }
+
+  return {createLattice, moveOrigin, decodePresses};
 }

@@ -1,52 +1,26 @@
-// The paths that compete with the best one, read from the beam search's records.
+/**
+ * The best path and its competitors, read from the beam search's records. A
+ * path is an array of matches.
+ */
 
 import {sortByCost} from './sortByCost.js';
 
-/** A path that costs this much more than the best is not worth offering. */
-const MAX_EXTRA_COST = 700;
-
-/** The matches from the start of the input to `hypothesis`. */
-export function tracePath(hypothesis) {
-  const matches = [];
-  for (let step = hypothesis; step.match !== null; step = step.previous) {
-    matches.push(step.match);
-  }
-  return matches.reverse();
-}
-
-/**
- * Returns the paths that leave the best one once, cheapest first, as
- * `{hypothesis, winner, extraCost}`. Such a path is `hypothesis` up to the
- * column where it lost to `winner`, and the best path from there on.
- */
-export function findDetours(sentences) {
-  const [best, ...others] = sentences;
-  const detours = others.map(({hypothesis, cost}) => ({
-    hypothesis,
-    winner: best.hypothesis,
-    extraCost: cost - best.cost,
-  }));
+/** The path from column `origin` to `hypothesis`; empty if no word starts there. */
+export function tracePath(hypothesis, origin) {
+  const path = [];
   for (
-    let winner = best.hypothesis;
-    winner !== null;
-    winner = winner.previous
+    let step = hypothesis;
+    step.match?.span.start >= origin;
+    step = step.previous
   ) {
-    for (const hypothesis of winner.rivals ?? []) {
-      detours.push({
-        hypothesis,
-        winner,
-        extraCost: hypothesis.cost - winner.cost,
-      });
-    }
+    path.push(step.match);
   }
-  return sortByCost(
-    detours.filter(detour => detour.extraCost <= MAX_EXTRA_COST),
-    detour => detour.extraCost,
-  );
+  path.reverse();
+  return path[0]?.span.start === origin ? path : [];
 }
 
-/** Steps back over the last words that `detour` shares with the best path. */
-export function findLastDifference({hypothesis, winner}) {
+/** Steps back over the last words that `hypothesis` shares with `winner`. */
+function findLastDifference(hypothesis, winner) {
   let step = hypothesis;
   let bestStep = winner;
   while (
@@ -58,4 +32,36 @@ export function findLastDifference({hypothesis, winner}) {
     bestStep = bestStep.previous;
   }
   return step;
+}
+
+/**
+ * Returns the sentences that leave the best one once and cost less than
+ * `maxCost` more, as `{hypothesis, cost}`, cheapest first. `hypothesis` ends
+ * with the last word that differs, and `cost` is the extra cost.
+ */
+export function findSidetracks([best, ...others], maxCost) {
+  const sidetracks = [];
+
+  function addSidetrack(hypothesis, winner, cost) {
+    if (cost < maxCost) {
+      sidetracks.push({
+        hypothesis: findLastDifference(hypothesis, winner),
+        cost,
+      });
+    }
+  }
+
+  for (const {hypothesis, cost} of others) {
+    addSidetrack(hypothesis, best.hypothesis, cost - best.cost);
+  }
+  for (
+    let winner = best.hypothesis;
+    winner !== null;
+    winner = winner.previous
+  ) {
+    winner.rivals?.forEach(rival =>
+      addSidetrack(rival, winner, rival.cost - winner.cost),
+    );
+  }
+  return sortByCost(sidetracks);
 }

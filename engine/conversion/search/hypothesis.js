@@ -1,0 +1,113 @@
+/**
+ * A hypothesis is a path through the word lattice:
+ *
+ * - `match`, `previous`: its last word, and the hypothesis that this extends
+ * - `cost`: its total, which is the least of its totals in each typing style
+ * - `states`, `stateOffset`: its language model state
+ * - `successors`: the user's bigrams after its last word, or null
+ * - `rivals`: the costlier hypotheses that were recombined into it, or null
+ */
+
+import {STATE_LENGTH} from '../languageModel/languageModel.js';
+import {START_COSTS, SWITCH_COSTS} from '../lattice/typingStyles.js';
+
+export const UNLIMITED_COST = 2 ** 29;
+
+/** The cost of `hypothesis` and a span or match, in the style that suits both. */
+export function getJointCost(hypothesis, reading) {
+  const toned = hypothesis.tonedCost + reading.tonedCost;
+  const toneless = hypothesis.tonelessCost + reading.tonelessCost;
+  const initials = hypothesis.initialsCost + reading.initialsCost;
+  const spelled = toned < toneless ? toned : toneless;
+  return spelled < initials ? spelled : initials;
+}
+
+export function createScorer({lexicon, model, userLexicon, userModel}) {
+  /** The empty path after the hanzi of `previousWords`. */
+  function createStartHypothesis(previousWords) {
+    const states = new Int32Array(STATE_LENGTH);
+    model.writeStartState(states, 0);
+    for (const hanzi of previousWords) {
+      model.appendWord(states, 0, lexicon.findWordId(hanzi), states, 0);
+    }
+    return {
+      match: null,
+      previous: null,
+      cost: 0,
+      tonedCost: START_COSTS.tonedCost,
+      tonelessCost: START_COSTS.tonelessCost,
+      initialsCost: START_COSTS.initialsCost,
+      states,
+      stateOffset: 0,
+      successors: userLexicon.getSuccessors(previousWords.at(-1)),
+      rivals: null,
+    };
+  }
+
+  function estimateWordCost(previous, word) {
+    const cost = model.estimateCost(
+      previous.states,
+      previous.stateOffset,
+      word.wordId,
+    );
+    return word.userWord === null
+      ? cost
+      : userModel.adaptCost(cost, word, previous.successors);
+  }
+
+  /** Appends `match` at its exact cost, and writes the new state to `states`. */
+  function extendHypothesis(previous, match, states, stateOffset) {
+    const {word} = match;
+    const modelCost = model.appendWord(
+      previous.states,
+      previous.stateOffset,
+      word.wordId,
+      states,
+      stateOffset,
+    );
+    const wordCost =
+      word.userWord === null
+        ? modelCost
+        : userModel.adaptCost(modelCost, word, previous.successors);
+    const cost = getJointCost(previous, match) + wordCost;
+    return {
+      match,
+      previous,
+      cost,
+      tonedCost: Math.min(
+        previous.tonedCost + match.tonedCost + wordCost,
+        cost + SWITCH_COSTS.tonedCost,
+      ),
+      tonelessCost: Math.min(
+        previous.tonelessCost + match.tonelessCost + wordCost,
+        cost + SWITCH_COSTS.tonelessCost,
+      ),
+      initialsCost: Math.min(
+        previous.initialsCost + match.initialsCost + wordCost,
+        cost + SWITCH_COSTS.initialsCost,
+      ),
+      states,
+      stateOffset,
+      successors:
+        word.userWord && userLexicon.getSuccessors(word.userWord.hanzi),
+      rivals: null,
+    };
+  }
+
+  /** Returns `{hypothesis, cost}`, with the cost of ending the clause here. */
+  function endSentence(hypothesis) {
+    const {cost, states, stateOffset} = hypothesis;
+    return {
+      hypothesis,
+      cost: cost + ((model.getEndCost(states, stateOffset) * END_WEIGHT) | 0),
+    };
+  }
+
+  return {
+    createStartHypothesis,
+    estimateWordCost,
+    extendHypothesis,
+    endSentence,
+  };
+}
+const END_WEIGHT = 1;
