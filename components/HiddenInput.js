@@ -16,7 +16,7 @@ export default function HiddenInput({onFocusChange, onChangeText}) {
   const [isFocused, setIsFocused] = useState(true);
 
   // Back hides the keyboard without a blur, and there is no field to tap to get it back.
-  useKeyboardEvent('keyboardDidHide', () => inputRef.current.blur());
+  useKeyboardEvent('keyboardDidHide', () => inputRef.current?.blur());
 
   function handleFocusChange(hasFocus) {
     setIsFocused(hasFocus);
