@@ -18,7 +18,6 @@ import {
   planRebinding,
 } from '../../engine/input/devices/rebinding.js';
 import BindingConflict from './BindingConflict.js';
-import NoKeyboardBanner from './NoKeyboardBanner.js';
 import useActionKeyLabel from './useActionKeyLabel.js';
 import useKeyEventReader from './useKeyEventReader.js';
 
@@ -79,7 +78,6 @@ export default function BindingEditor({profile, action, isActive, onSave}) {
   return (
     <>
       {isActive && !isConfirming && <KeyCapture onEvent={handleEvent} />}
-      <NoKeyboardBanner />
       {pendingPlan?.errorCode && (
         <Banner
           isError

@@ -17,6 +17,7 @@ import ConfirmModal from '../../modals/ConfirmModal.js';
 import useSetting from '../../store/useSetting.js';
 import BindingEditor from './BindingEditor.js';
 import BindingRow from './BindingRow.js';
+import HardwareKeyboardGuard from './HardwareKeyboardGuard.js';
 import SelectionKeyPicture from './SelectionKeyPicture.js';
 
 /** Every binding of `profile`, and the sheets that change and reset them. */
@@ -89,13 +90,15 @@ export default function BindingSections({profile}) {
         title={t(`actions.${editedAction}`)}
         isVisible={openSheet === 'editor'}
         onClose={() => setOpenSheet(null)}>
-        <BindingEditor
-          key={editedAction}
-          profile={profile}
-          action={editedAction}
-          isActive={openSheet === 'editor'}
-          onSave={saveOverrides}
-        />
+        <HardwareKeyboardGuard>
+          <BindingEditor
+            key={editedAction}
+            profile={profile}
+            action={editedAction}
+            isActive={openSheet === 'editor'}
+            onSave={saveOverrides}
+          />
+        </HardwareKeyboardGuard>
       </Sheet>
       <ConfirmModal
         isVisible={openSheet === 'reset'}

@@ -8,6 +8,7 @@ import SettingSlider from '../../components/SettingSlider.js';
 import SettingSwitch from '../../components/SettingSwitch.js';
 import Sheet from '../../components/Sheet.js';
 import {DEBOUNCE_RANGE} from '../../services/settings/schema.js';
+import HardwareKeyboardGuard from './HardwareKeyboardGuard.js';
 import KeyTester from './KeyTester.js';
 
 const LAYOUT_IDS = ['dachen26', 'dachen'];
@@ -55,7 +56,9 @@ export default function HardwareSection({profile}) {
         title={t('tester.title')}
         isVisible={isTesterVisible}
         onClose={() => setIsTesterVisible(false)}>
-        <KeyTester initialProfile={profile} />
+        <HardwareKeyboardGuard>
+          <KeyTester initialProfile={profile} />
+        </HardwareKeyboardGuard>
       </Sheet>
     </Section>
   );

@@ -9,7 +9,6 @@ import useSetting from '../../store/useSetting.js';
 import KeyboardPicture from './KeyboardPicture.js';
 import KeyReport from './KeyReport.js';
 import {INITIAL_KEY_TEST, reduceKeyTest} from './keyTest.js';
-import NoKeyboardBanner from './NoKeyboardBanner.js';
 import useKeyEventReader from './useKeyEventReader.js';
 
 /** Shows what each hardware key reports, and which keys have been tried. */
@@ -41,7 +40,6 @@ export default function KeyTester({initialProfile}) {
   return (
     <>
       <KeyCapture onEvent={handleEvent} />
-      <NoKeyboardBanner />
       {suggestedDebounceMs > debounceMs && (
         <Banner
           message={t('tester.bounce', {ms: Math.round(bounceMs)})}

@@ -1,4 +1,8 @@
-import {DEVICE_PROFILES} from '../../../engine/input/devices/profiles.js';
+import {
+  DEVICE_PROFILES,
+  getProfile,
+} from '../../../engine/input/devices/profiles.js';
+import {createKeyEvent} from '../../fakes/createKeyEvent.js';
 
 const ON_KEY2 = {path: '/device', phone: {profileId: 'blackberry-key2'}};
 const SHEET_ANIMATION_MS = 600;
@@ -74,6 +78,24 @@ export default [
   },
   createSheetScene('device-tester-empty', 'tester.title'),
   createSheetScene('device-tester', 'tester.title', 'q w Sym Space e'),
+  {
+    name: 'device-tester-bounce',
+    ...ON_KEY2,
+    async act(controls) {
+      await openRow(controls, 'tester.title');
+      const keyEvents = ['down', 'up', 'down', 'up'].map((action, index) =>
+        createKeyEvent('w', getProfile('blackberry-key2'), {
+          action,
+          eventTime: index * 12,
+        }),
+      );
+      await controls.page.evaluate(events => {
+        events.forEach(event =>
+          window.phone.platform.imeModule.simulator.dispatchKey(event),
+        );
+      }, keyEvents);
+    },
+  },
   {
     ...createSheetScene('device-tester-no-keyboard', 'tester.title'),
     phone: {hasHardwareKeyboard: false},

@@ -129,6 +129,24 @@ describe('key tester', () => {
     expect(screen.getByText(/No hardware keyboard found/)).toBeOnTheScreen();
   });
 
+  test('starts when a hardware keyboard is connected', async () => {
+    const {runOnPhone} = await openTester({
+      phoneState: {hasHardwareKeyboard: false},
+    });
+
+    await runOnPhone(({store}) => store.setState({hasHardwareKeyboard: true}));
+
+    expect(screen.getByText('Press any key')).toBeOnTheScreen();
+  });
+
+  test('starts on request although no keyboard is reported', async () => {
+    await openTester({phoneState: {hasHardwareKeyboard: false}});
+
+    fireEvent.press(screen.getByText('Try anyway'));
+
+    expect(screen.getByText('Press any key')).toBeOnTheScreen();
+  });
+
   test('offers the picker when another keyboard is selected', async () => {
     await openTester({phoneState: {isSelected: false}});
 
