@@ -31,8 +31,8 @@ export const INITIAL_INPUT_STATE = {
   previousWords: [],
   /** The last characters committed at the cursor. */
   textBeforeCursor: '',
-  /** `{reportedOffset, expectedOffset}`, once the host has reported a position. */
-  cursor: null,
+  /** The host's last reported selection; see cursorTracking.js. */
+  cursor: {start: -1, end: -1, pendingReportCount: 0, lastEventTime: 0},
 
   modifiers: INITIAL_MODIFIERS,
   /** `{key, eventTime, command}` of the last hardware key that is not a modifier. */

@@ -1,4 +1,3 @@
-import {trackSelection} from './commands/host.js';
 import {refreshClipboardPanel} from './commands/panel.js';
 import {runCommand} from './commands/runCommand.js';
 import {
@@ -9,6 +8,7 @@ import {
   updateSession,
 } from './commands/session.js';
 import {trackMotion} from './commands/swipes.js';
+import {expectReports, trackSelection} from './cursorTracking.js';
 import {reduceHardwareKey} from './keys/hardwareKeys.js';
 import {reduceSoftCharacter, reduceSoftKey} from './keys/softKeys.js';
 
@@ -39,5 +39,5 @@ const EVENT_REDUCERS = {
  */
 export function reduceInput(state, event, context) {
   const reduceEvent = EVENT_REDUCERS[event.type] ?? runCommand;
-  return reduceEvent(state, event, context);
+  return expectReports(reduceEvent(state, event, context), event.eventTime);
 }

@@ -36,31 +36,26 @@ export function clearCursorContext(state) {
   };
 }
 
-function recordEdit(state, textBeforeCursor, offsetDelta) {
-  const {cursor, field} = state;
+function recordEdit(state, textBeforeCursor) {
   return {
     ...clearCursorContext(state),
-    textBeforeCursor: field.isPassword
+    textBeforeCursor: state.field.isPassword
       ? ''
       : textBeforeCursor.slice(-TEXT_BEFORE_CURSOR_LENGTH),
-    cursor: cursor && {
-      ...cursor,
-      expectedOffset: Math.max(0, cursor.expectedOffset + offsetDelta),
-    },
   };
 }
 
 export function commitText(state, text) {
-  return createTransition(
-    recordEdit(state, state.textBeforeCursor + text, text.length),
-    {type: 'commitText', text},
-  );
+  return createTransition(recordEdit(state, state.textBeforeCursor + text), {
+    type: 'commitText',
+    text,
+  });
 }
 
 /** Sends a new key event: the user's own, with Alt in it, would delete the line. */
 export function deleteHostCharacter(state) {
   return createTransition(
-    recordEdit(state, state.textBeforeCursor.slice(0, -1), -1),
+    recordEdit(state, state.textBeforeCursor.slice(0, -1)),
     ...createKeyPress(KEY_CODES.DEL),
   );
 }
@@ -95,22 +90,4 @@ export function performEnterAction(state) {
     type: 'performEditorAction',
     actionId,
   });
-}
-
-/**
- * The host reports our own edits too, and late. A position between the last
- * report and the end of our edits is one of those; any other is the user's move.
- */
-export function trackSelection(state, {start, end}) {
-  const settledCursor = {reportedOffset: start, expectedOffset: start};
-  const {reportedOffset, expectedOffset} = state.cursor ?? settledCursor;
-  const isOwnEdit =
-    start === end &&
-    start >= Math.min(reportedOffset, expectedOffset) &&
-    start <= Math.max(reportedOffset, expectedOffset);
-  return createTransition(
-    isOwnEdit
-      ? {...state, cursor: {reportedOffset: start, expectedOffset}}
-      : {...clearCursorContext(state), cursor: settledCursor},
-  );
 }
