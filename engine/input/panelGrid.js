@@ -3,9 +3,15 @@
 
 const HINT_ROWS = ['qwertyu', 'asdfghj', 'zxcvbnm'];
 const COLUMN_COUNTS = {symbols: 7, candidates: 5, clipboard: 2};
+const KAOMOJI_COLUMN_COUNT = 3;
 
-export function getColumnCount(panel) {
-  return COLUMN_COUNTS[panel.type];
+/** One block, so that every recent symbol has a key. */
+export const MAX_RECENT_SYMBOL_COUNT = HINT_ROWS.length * COLUMN_COUNTS.symbols;
+
+export function getColumnCount({type, tabs, tabIndex}) {
+  return tabs[tabIndex].id === 'kaomoji'
+    ? KAOMOJI_COLUMN_COUNT
+    : COLUMN_COUNTS[type];
 }
 
 export function getPanelItems({tabs, tabIndex}) {

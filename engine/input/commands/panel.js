@@ -7,6 +7,7 @@ import {
   getBlockStartIndex,
   getColumnCount,
   getPanelItems,
+  MAX_RECENT_SYMBOL_COUNT,
 } from '../panelGrid.js';
 import {getSymbolCategories} from '../symbols/symbolCategories.js';
 import {chainTransition, createTransition} from '../transition.js';
@@ -122,7 +123,6 @@ export function movePanelFocus(state, {direction}) {
   });
 }
 
-/** One block of recents is kept, so that each of them has a key. */
 function insertSymbol(state, symbol, context) {
   const commit = commitText(state, symbol);
   if (!canLearn(state, context)) {
@@ -130,7 +130,7 @@ function insertSymbol(state, symbol, context) {
   }
   const recentSymbols = [
     ...new Set([symbol, ...context.settings.recentSymbols]),
-  ].slice(0, getBlockSize(state.panel));
+  ].slice(0, MAX_RECENT_SYMBOL_COUNT);
   return createTransition(commit.state, ...commit.effects, {
     type: 'updateSettings',
     changes: {recentSymbols},

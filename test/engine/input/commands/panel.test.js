@@ -40,6 +40,17 @@ describe('symbols', () => {
     expect(keyboard.getHostText()).toBe('!');
   });
 
+  test('the kaomoji tab has three wide columns', async () => {
+    const keyboard = await createTestKeyboard();
+    await keyboard.pressKeys('Sym');
+
+    await keyboard.controller.selectPanelTab(
+      keyboard.getView().panel.tabIds.indexOf('kaomoji'),
+    );
+
+    expect(keyboard.getView().panel.columnCount).toBe(3);
+  });
+
   test('recents list each symbol once, newest first', async () => {
     const keyboard = await createTestKeyboard();
 
