@@ -13,7 +13,7 @@ import {
 import {canBindingSelect} from '../../engine/input/keys/selectionKeys.js';
 import {getHardwareLayoutId} from '../../engine/input/keys/zhuyinKeys.js';
 import {getModifierStatus} from '../../engine/input/modifiers.js';
-import {toOutputScript} from '../../engine/input/outputScript.js';
+import {getOutputText} from '../../engine/input/outputScript.js';
 import {
   getBlockStartIndex,
   getColumnCount,
@@ -31,9 +31,9 @@ function getErrorCode({composition, calculation}) {
 }
 
 function describeCandidates(candidates, script, canForget) {
-  return candidates.map(({text, isLearned}) => ({
-    text: toOutputScript(text, script),
-    isLearned: canForget && Boolean(isLearned),
+  return candidates.map(candidate => ({
+    text: getOutputText(candidate, script),
+    isLearned: canForget && Boolean(candidate.isLearned),
   }));
 }
 
@@ -49,10 +49,10 @@ function describePanel(panel, script, hasHardwareKeyboard) {
   const {type, tabs, tabIndex, focusedIndex} = panel;
   const hintKeys = hasHardwareKeyboard ? getHintKeys(panel) : [];
   const blockStartIndex = getBlockStartIndex(panel);
-  const items = getPanelItems(panel).map(({text, id, pinned}, itemIndex) => ({
-    text: type === 'candidates' ? toOutputScript(text, script) : text,
-    id,
-    pinned,
+  const items = getPanelItems(panel).map((item, itemIndex) => ({
+    text: type === 'candidates' ? getOutputText(item, script) : item.text,
+    id: item.id,
+    pinned: item.pinned,
     keyHint: hintKeys[itemIndex - blockStartIndex],
   }));
   return {

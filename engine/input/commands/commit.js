@@ -2,7 +2,7 @@
 
 import {FIRST_TONE} from '../../zhuyin/symbols.js';
 import {canLearn} from '../inputState.js';
-import {toOutputScript} from '../outputScript.js';
+import {getOutputText} from '../outputScript.js';
 import {chainTransition, createTransition} from '../transition.js';
 import {commitCalculation} from './calculation.js';
 import {setKeyRuns} from './composition.js';
@@ -19,11 +19,12 @@ function joinPhrase(words) {
 }
 
 /** Commits and records a candidate's words. Leaves the phonetic box as it is. */
-export function commitWords(state, {text, words}, context, phrase) {
+export function commitWords(state, candidate, context, phrase) {
+  const {words} = candidate;
   const {previousWords} = state;
   const commit = commitText(
     state,
-    toOutputScript(text, context.settings.script),
+    getOutputText(candidate, context.settings.script),
   );
   const nextState = {
     ...commit.state,
