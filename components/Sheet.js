@@ -17,6 +17,10 @@ import AppText from './AppText.js';
 import DiscardPrompt from './DiscardPrompt.js';
 import IconButton from './IconButton.js';
 
+// When the keyboard shrinks the container, @gorhom/bottom-sheet ignores a move to
+// position 0. The gap therefore limits the sheet's height and is not an inset.
+const TOP_GAP = 8;
+
 /**
  * A scrolling bottom sheet. `onClose` is called only when the user closes it;
  * with `hasUnsavedChanges` the user confirms that first.
@@ -34,6 +38,7 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
+  const [areaHeight, setAreaHeight] = useState();
   const [isConfirming, setIsConfirming] = useState(false);
 
   useEffect(() => {
@@ -71,14 +76,20 @@ export default function Sheet({
 
   const renderBackdrop = useCallback(
     backdropProps => (
-      <BottomSheetBackdrop
-        {...backdropProps}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.6}
-        accessible={false}
-        pressBehavior={hasUnsavedChanges ? 'collapse' : 'close'}
-      />
+      <>
+        <View
+          style={styles.area}
+          onLayout={event => setAreaHeight(event.nativeEvent.layout.height)}
+        />
+        <BottomSheetBackdrop
+          {...backdropProps}
+          appearsOnIndex={0}
+          disappearsOnIndex={-1}
+          opacity={0.6}
+          accessible={false}
+          pressBehavior={hasUnsavedChanges ? 'collapse' : 'close'}
+        />
+      </>
     ),
     [hasUnsavedChanges],
   );
@@ -89,7 +100,8 @@ export default function Sheet({
       onDismiss={handleDismiss}
       stackBehavior="push"
       accessible={false}
-      topInset={insets.top + 8}
+      topInset={insets.top}
+      maxDynamicContentSize={areaHeight && areaHeight - insets.top - TOP_GAP}
       enablePanDownToClose={!hasUnsavedChanges}
       enableContentPanningGesture={false}
       android_keyboardInputMode="adjustResize"
@@ -134,6 +146,7 @@ export default function Sheet({
 }
 
 const styles = StyleSheet.create({
+  area: {inset: 0, pointerEvents: 'none', position: 'absolute'},
   background: {
     borderRadius: 0,
     borderTopLeftRadius: 20,
