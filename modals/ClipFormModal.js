@@ -6,12 +6,14 @@ import Sheet from '../components/Sheet.js';
 import TextField from '../components/TextField.js';
 import useClipErrorMessage from '../hooks/useClipErrorMessage.js';
 import useServices from '../hooks/useServices.js';
+import useToast from '../hooks/useToast.js';
 
 /** Edits the text of `entry`, or adds a favourite if `entry` is null. */
 export default function ClipFormModal({isVisible, entry, onClose}) {
   const {t} = useTranslation('clipboard');
   const {clipboard} = useServices();
   const getErrorMessage = useClipErrorMessage();
+  const showToast = useToast();
   const [draftText, setDraftText] = useState(null);
   const [errorCode, setErrorCode] = useState(null);
   const savedText = entry?.text ?? '';
@@ -33,8 +35,11 @@ export default function ClipFormModal({isVisible, entry, onClose}) {
       : clipboard.addFavourite(text);
     if (saveErrorCode) {
       setErrorCode(saveErrorCode);
-    } else {
-      handleClose();
+      return;
+    }
+    handleClose();
+    if (!entry) {
+      showToast(t('results.added'));
     }
   }
 

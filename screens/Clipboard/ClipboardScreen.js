@@ -30,6 +30,7 @@ export default function ClipboardScreen() {
   // Kept after its modal closes, which still shows it while sliding out.
   const [openedEntry, setOpenedEntry] = useState(null);
   const [editedEntry, setEditedEntry] = useState(null);
+  const entries = tabId === 'history' ? history : favourites;
   const title = t('common:areas.clipboard');
 
   const openActions = useCallback(entry => {
@@ -40,6 +41,11 @@ export default function ClipboardScreen() {
   function openForm(entry) {
     setEditedEntry(entry);
     setModalId('form');
+  }
+
+  function openAddForm() {
+    setTabId('favourites');
+    openForm(null);
   }
 
   function getModalProps(id) {
@@ -80,7 +86,7 @@ export default function ClipboardScreen() {
       />
       {tabId === 'history' ? (
         <HistoryList
-          entries={history}
+          entries={entries}
           onOpen={openActions}
           onPin={actions.togglePin}
           onDelete={actions.deleteEntry}
@@ -88,15 +94,15 @@ export default function ClipboardScreen() {
         />
       ) : (
         <FavouriteList
-          entries={favourites}
-          onAdd={() => openForm(null)}
+          entries={entries}
+          onAdd={openAddForm}
           onOpen={openActions}
           onMove={actions.moveEntry}
           onDelete={actions.deleteEntry}
         />
       )}
-      {tabId === 'favourites' && favourites.length > 0 && (
-        <AddButton label={t('form.addTitle')} onPress={() => openForm(null)} />
+      {entries.length > 0 && (
+        <AddButton label={t('form.addTitle')} onPress={openAddForm} />
       )}
       {actions.deletedEntry && (
         <UndoBar

@@ -1,6 +1,6 @@
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import {
@@ -8,12 +8,16 @@ import {
   TOUCH_TARGET,
 } from '../../assets/constants/dimensions.js';
 import {ADD_BUTTON_CLEARANCE} from '../../components/AddButton.js';
+import AppButton from '../../components/AppButton.js';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import StatusView from '../../components/StatusView.js';
 import ClipRow, {ROW_GAP} from './ClipRow.js';
 
-/** The grid mounts every row, so `onOpen` and `onDelete` must keep their identity. */
+/** Sortable.Grid is not virtualized, so rows are mounted a page at a time. */
+const PAGE_SIZE = 30;
+
+/** A change of `onOpen` or `onDelete` renders every row again. */
 export default function FavouriteList({
   entries,
   onAdd,
@@ -23,12 +27,15 @@ export default function FavouriteList({
 }) {
   const {t} = useTranslation('clipboard');
   const scrollViewRef = useAnimatedRef();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   const renderEntry = useCallback(
     ({item: entry}) => (
       <ClipRow entry={entry} onOpen={onOpen} onDelete={onDelete}>
-        <Sortable.Handle style={styles.handle}>
-          <Icon name="drag-handle" color="secondaryText" />
+        <Sortable.Handle>
+          <View testID="dragHandle" style={styles.handle}>
+            <Icon name="drag-handle" color="secondaryText" />
+          </View>
         </Sortable.Handle>
       </ClipRow>
     ),
@@ -56,7 +63,7 @@ export default function FavouriteList({
         {t('favourites.orderHint')}
       </AppText>
       <Sortable.Grid
-        data={entries}
+        data={entries.slice(0, visibleCount)}
         renderItem={renderEntry}
         onDragEnd={({fromIndex, toIndex}) =>
           onMove(entries[fromIndex], toIndex)
@@ -71,6 +78,13 @@ export default function FavouriteList({
         itemExiting={null}
         scrollableRef={scrollViewRef}
       />
+      {entries.length > visibleCount && (
+        <AppButton
+          variant="text"
+          label={t('favourites.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
     </Animated.ScrollView>
   );
 }

@@ -2,6 +2,9 @@ import {act, screen} from '@testing-library/react-native';
 import {createTexts} from '../services/clipboard/createTestClipboard.js';
 import {renderApp} from '../support/renderApp.js';
 
+// Lists and toasts update on timers, which would fire outside act().
+jest.useFakeTimers();
+
 test('with 100 history items, a new copy is on top and the oldest disappears', async () => {
   const {platform} = await renderApp('/clipboard');
   const {simulator} = platform.imeModule;

@@ -70,6 +70,16 @@ export default [
     },
   },
   {
+    name: 'add-typing',
+    async act(context) {
+      const {page, t, pressKeys} = context;
+      await openFavourites(context);
+      await pressButton(context, 'clipboard:form.addTitle');
+      await page.getByLabel(t('clipboard:form.label'), {exact: true}).click();
+      await pressKeys('s u c l Space f d');
+    },
+  },
+  {
     name: 'undo',
     prepare: addSampleClips,
     async act(context) {

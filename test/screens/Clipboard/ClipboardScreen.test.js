@@ -1,5 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createTexts} from '../../services/clipboard/createTestClipboard.js';
 import {renderApp} from '../../support/renderApp.js';
+
+// Lists and toasts update on timers, which would fire outside act().
+jest.useFakeTimers();
 
 async function renderClipboard({history = [], favourites = [], settings} = {}) {
   return renderApp('/clipboard', {
@@ -211,6 +215,15 @@ describe('Favourites', () => {
     pressButton(buttonName);
 
     expect(getRowTexts()).toEqual(expectedTexts);
+  });
+
+  test('"Show more" reveals the favourites after the first 30', async () => {
+    await renderFavourites(createTexts(32));
+    expect(getRowTexts()).toHaveLength(30);
+
+    pressText('Show more');
+
+    expect(getRowTexts()).toEqual(createTexts(32));
   });
 
   test('Unpin moves a row to History', async () => {
