@@ -7,6 +7,8 @@ const FONT_FILES = {
   700: require('@expo-google-fonts/raleway/700Bold/Raleway_700Bold.ttf'),
 };
 
+const DRAG_THRESHOLD = 20;
+
 const backListeners = new Set();
 
 /** Runs the Back listeners, newest first. Returns whether one handled the press. */
@@ -39,6 +41,30 @@ function preventClipScrolling() {
   );
 }
 
+/** A mouse drag ends in a click, whereas a swipe on Android cancels the press. */
+function preventClickAfterDrag() {
+  let startX = 0;
+  document.addEventListener(
+    'pointerdown',
+    event => {
+      startX = event.clientX;
+    },
+    {capture: true},
+  );
+  document.addEventListener(
+    'click',
+    event => {
+      if (
+        event.pointerType === 'mouse' &&
+        Math.abs(event.clientX - startX) > DRAG_THRESHOLD
+      ) {
+        event.stopPropagation();
+      }
+    },
+    {capture: true},
+  );
+}
+
 function installKeyboardEvents(imeStore) {
   Keyboard.isVisible = () => imeStore.getState().isWindowShown;
   Keyboard.addListener = (eventName, listener) => ({
@@ -59,6 +85,7 @@ function installKeyboardEvents(imeStore) {
 /** `getDisplay` returns the values of Dimensions that differ from the browser window's. */
 export function installShims({imeStore, getDisplay}) {
   installFonts();
+  preventClickAfterDrag();
   preventClipScrolling();
   installKeyboardEvents(imeStore);
   document.head.insertAdjacentHTML(

@@ -34,3 +34,8 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: routePath => `bopomelo://${routePath}`,
 }));
+
+// Metro bundles this component's source; its compiled build has no worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
