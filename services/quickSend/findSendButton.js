@@ -14,17 +14,31 @@ const MAX_BUTTON_HEIGHT = 96;
 const MAX_GAP_BELOW_EDITOR = 32;
 const MAX_GAP_BESIDE_EDITOR = 160;
 
+/** Copies the nodes, adding `parent` and `children` to each. */
+function linkNodes(snapshotNodes) {
+  const nodes = snapshotNodes.map(node => ({...node, children: []}));
+  for (const node of nodes) {
+    node.parent = nodes[node.parentIndex];
+    node.parent?.children.push(node);
+  }
+  return nodes;
+}
+
 /** `node` followed by its ancestors, nearest first. */
-function getPathToRoot(nodes, node) {
+function getPathToRoot(node) {
   const path = [];
-  for (let current = node; current; current = nodes[current.parentIndex]) {
+  for (let current = node; current; current = current.parent) {
     path.push(current);
   }
   return path;
 }
 
-function containsNode(nodes, container, node) {
-  return getPathToRoot(nodes, node).includes(container);
+function getDescendants(node) {
+  return node.children.flatMap(child => [child, ...getDescendants(child)]);
+}
+
+function containsNode(container, node) {
+  return getPathToRoot(node).includes(container);
 }
 
 /** Negative when the two nodes share a column. */
@@ -38,13 +52,13 @@ function isFormField(nodes, editor) {
     node =>
       node.isEditable &&
       node.packageName === editor.packageName &&
-      !containsNode(nodes, editor, node) &&
+      !containsNode(editor, node) &&
       getHorizontalGap(node, editor) < 0,
   );
 }
 
-function findClickTarget(nodes, node) {
-  return getPathToRoot(nodes, node)
+function findClickTarget(node) {
+  return getPathToRoot(node)
     .slice(0, MAX_ANCESTOR_LEVELS + 1)
     .find(pathNode => pathNode.isClickable);
 }
@@ -69,29 +83,27 @@ function isNextToEditor(button, editor) {
   );
 }
 
-function scrollsApartFromEditor(nodes, button, editor) {
-  return getPathToRoot(nodes, button).some(
-    node => node.isScrollable && !containsNode(nodes, node, editor),
+function scrollsApartFromEditor(button, editor) {
+  return getPathToRoot(button).some(
+    node => node.isScrollable && !containsNode(node, editor),
   );
 }
 
 /** True if `button` holds no editor and each of its labels passes `isAllowed`. */
-function hasOnlyLabels(nodes, button, isAllowed) {
-  return nodes
-    .filter(node => containsNode(nodes, button, node))
-    .every(
-      node =>
-        !node.isEditable &&
-        !node.hasLongLabel &&
-        getLabels(node).every(isAllowed),
-    );
+function hasOnlyLabels(button, isAllowed) {
+  return [button, ...getDescendants(button)].every(
+    node =>
+      !node.isEditable &&
+      !node.hasLongLabel &&
+      getLabels(node).every(isAllowed),
+  );
 }
 
 function findButtons(nodes, editor, {isMatch, isAllowedLabel}) {
   const clickTargets = new Set(
     nodes
       .filter(node => node.isVisible && isMatch(node))
-      .map(node => findClickTarget(nodes, node)),
+      .map(node => findClickTarget(node)),
   );
   const buttons = [...clickTargets].filter(
     button =>
@@ -99,15 +111,12 @@ function findButtons(nodes, editor, {isMatch, isAllowedLabel}) {
       button.packageName === editor.packageName &&
       hasButtonSize(button) &&
       isNextToEditor(button, editor) &&
-      !scrollsApartFromEditor(nodes, button, editor) &&
-      hasOnlyLabels(nodes, button, isAllowedLabel),
+      !scrollsApartFromEditor(button, editor) &&
+      hasOnlyLabels(button, isAllowedLabel),
   );
   // A clickable wrapper and the button inside it are one button.
   return buttons.filter(
-    button =>
-      !buttons.some(
-        other => other !== button && containsNode(nodes, button, other),
-      ),
+    button => !getDescendants(button).some(node => buttons.includes(node)),
   );
 }
 
@@ -130,15 +139,16 @@ function findCandidateButtons(nodes, editor) {
 }
 
 /**
- * Returns the index in `nodes` of the focused editor's send button, or null
- * unless exactly one button qualifies.
+ * Returns the index in `snapshotNodes` of the focused editor's send button, or
+ * null unless exactly one button qualifies.
  *
  * A node is `{parentIndex, packageName, viewId, text, description, hasText,
  * hasLongLabel, bounds: {left, top, right, bottom}, isClickable, isEnabled,
  * isVisible, isEditable, isFocused, isScrollable}`. A root's `parentIndex` is
  * -1. Long labels and the content of editors arrive as empty strings.
  */
-export function findSendButton(nodes) {
+export function findSendButton(snapshotNodes) {
+  const nodes = linkNodes(snapshotNodes);
   const editor = nodes.find(node => node.isEditable && node.isFocused);
   if (!editor || isFormField(nodes, editor)) {
     return null;
