@@ -12,6 +12,7 @@ import SettingSwitch from '../../components/SettingSwitch.js';
 import Sheet from '../../components/Sheet.js';
 import useServices from '../../hooks/useServices.js';
 import useInputState from '../../store/useInputState.js';
+import useSystemStatus from '../../store/useSystemStatus.js';
 import HostRow from './HostRow.js';
 import LastKeyRow from './LastKeyRow.js';
 import ModifierKeys from './ModifierKeys.js';
@@ -22,6 +23,8 @@ export default function ConnectedView({host}) {
   const {t} = useTranslation('bluetooth');
   const {connection, keyForwarder} = useServices().bluetooth;
   const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
+  // Another keyboard's composing text would reach the host more than once.
+  const isImeSelected = useSystemStatus(state => state.isImeSelected);
   const [openSheet, setOpenSheet] = useState(null);
   const sheetProps = {
     keepsInputFocus: hasHardwareKeyboard,
@@ -30,7 +33,10 @@ export default function ConnectedView({host}) {
 
   return (
     <>
-      <KeyCapture onEvent={keyForwarder.handleInputEvent} />
+      <KeyCapture
+        onEvent={keyForwarder.handleInputEvent}
+        onChangeText={isImeSelected ? keyForwarder.typeText : undefined}
+      />
       <Card>
         <HostRow
           host={host}

@@ -29,7 +29,13 @@ export default function HostKey({
       {icon ? (
         <Icon name={icon} size={iconSize} color={contentColor} />
       ) : (
-        <AppText variant="label" color={contentColor} isBold isCentered>
+        <AppText
+          variant="label"
+          color={contentColor}
+          isBold
+          isCentered
+          numberOfLines={1}
+          adjustsFontSizeToFit>
           {label}
         </AppText>
       )}

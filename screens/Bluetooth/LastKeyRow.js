@@ -6,9 +6,10 @@ import Icon from '../../components/Icon.js';
 import ZhuyinSymbol from '../../components/ZhuyinSymbol.js';
 import useTheme from '../../hooks/useTheme.js';
 import {NAMED_KEY_USAGES} from '../../services/bluetooth/hidKeyboard.js';
+import {MAX_TEXT_LENGTH} from '../../services/bluetooth/keyForwarder.js';
 import useKeyForwarder from '../../store/useKeyForwarder.js';
 
-const ERROR_STATUSES = ['unsupported', 'failed'];
+const ERROR_STATUSES = ['unsupported', 'tooLong', 'failed'];
 
 /** Shows one key only, since the user may be typing a password on the host. */
 export default function LastKeyRow() {
@@ -37,7 +38,7 @@ export default function LastKeyRow() {
         variant="label"
         color={isError ? 'dangerText' : 'secondaryText'}
         style={styles.message}>
-        {t(`typing.${status}`)}
+        {t(`typing.${status}`, {maxLength: MAX_TEXT_LENGTH})}
       </AppText>
       {Object.keys(latches)
         .filter(name => latches[name] !== 'off')

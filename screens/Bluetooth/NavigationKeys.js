@@ -5,13 +5,11 @@ import HostKey from './HostKey.js';
 import ModifierKeys from './ModifierKeys.js';
 
 const KEY_ROWS = [
-  ['Escape', 'Tab', 'Delete', 'Backspace', 'Enter'],
-  ['Home', 'Up', 'End', 'PageUp'],
-  ['Left', 'Down', 'Right', 'PageDown'],
+  ['Escape', 'Delete', 'Home', 'Up', 'End', 'PageUp'],
+  ['Tab', 'Enter', 'Left', 'Down', 'Right', 'PageDown'],
 ];
 
 const KEY_ICONS = {
-  Backspace: 'backspace',
   Enter: 'keyboard-return',
   Up: 'arrow-upward',
   Down: 'arrow-downward',

@@ -1,6 +1,6 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {PILL_RADIUS} from '../../assets/constants/dimensions.js';
 import AppTextInput from '../../components/AppTextInput.js';
 import Banner from '../../components/Banner.js';
@@ -12,8 +12,6 @@ import useInputState from '../../store/useInputState.js';
 import useSettings from '../../store/useSettings.js';
 import ChatBubble from './ChatBubble.js';
 
-const VISIBLE_MESSAGE_COUNT = 2;
-
 function getGreetingKey({isShiftEnterOn, hasHardwareKeyboard}) {
   if (!isShiftEnterOn) {
     return 'chat.offGreeting';
@@ -22,7 +20,7 @@ function getGreetingKey({isShiftEnterOn, hasHardwareKeyboard}) {
 }
 
 /** Its field has the send action and its button a send label, so both paths work here. */
-export default function PracticeChat() {
+export default function PracticeChat({sendLabel}) {
   const {t} = useTranslation('quickSend');
   const colors = useTheme();
   const imeProblem = useImeProblem();
@@ -30,10 +28,12 @@ export default function PracticeChat() {
   const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
   const [draft, setDraft] = useState('');
   const [messages, setMessages] = useState([]);
+  const listRef = useRef(null);
+  const canSend = draft.trim() !== '';
 
   function sendMessage(text) {
     if (text.trim() !== '') {
-      setMessages(sent => [...sent, text].slice(-VISIBLE_MESSAGE_COUNT));
+      setMessages(sent => [...sent, text]);
       setDraft('');
     }
   }
@@ -41,14 +41,23 @@ export default function PracticeChat() {
   return (
     <Section title={t('chat.title')} isPadded>
       {imeProblem && <Banner icon="keyboard" {...imeProblem} />}
-      <View aria-live="polite" style={styles.messages}>
+      <ScrollView
+        ref={listRef}
+        aria-live="polite"
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="always"
+        onContentSizeChange={() => listRef.current?.scrollToEnd()}
+        style={styles.list}
+        contentContainerStyle={styles.messages}>
         <ChatBubble
-          text={t(getGreetingKey({isShiftEnterOn, hasHardwareKeyboard}))}
+          text={t(getGreetingKey({isShiftEnterOn, hasHardwareKeyboard}), {
+            keys: sendLabel,
+          })}
         />
         {messages.map((text, index) => (
           <ChatBubble key={index} text={text} isOutgoing />
         ))}
-      </View>
+      </ScrollView>
       <View style={styles.composer}>
         <AppTextInput
           aria-label={t('chat.field')}
@@ -64,11 +73,11 @@ export default function PracticeChat() {
           testID="sendButton"
           icon="send"
           size={22}
-          color="onAccent"
+          color={canSend ? 'onAccent' : 'text'}
           label={t('chat.send')}
-          disabled={draft.trim() === ''}
+          disabled={!canSend}
           onPress={() => sendMessage(draft)}
-          style={{backgroundColor: colors.accent}}
+          style={{backgroundColor: canSend ? colors.accent : colors.track}}
         />
       </View>
     </Section>
@@ -76,8 +85,9 @@ export default function PracticeChat() {
 }
 
 const styles = StyleSheet.create({
-  // Three one-line bubbles fit, so sending does not push the field under the keyboard.
-  messages: {gap: 6, minHeight: 123},
+  // With a fixed height, sending cannot push the field under the keyboard.
+  list: {flexGrow: 0, height: 112},
+  messages: {gap: 6},
   composer: {alignItems: 'center', flexDirection: 'row', gap: 8},
   input: {
     borderRadius: PILL_RADIUS,

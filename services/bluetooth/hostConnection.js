@@ -9,6 +9,7 @@ const CLOSED_STATE = {
   isPermissionBlocked: false,
   hasRegistrationTimedOut: false,
   isDiscoverable: false,
+  requestedAddress: null,
   errorCode: null,
 };
 
@@ -155,6 +156,7 @@ export function createHostConnection({bt}) {
   }
 
   async function connectHost(address) {
+    store.setState({requestedAddress: address});
     await bt.connectHost(address);
     isConnectionRequested = true;
   }

@@ -14,11 +14,14 @@ import {
 import {KEYSTROKES, MODIFIER_BITS} from './hidKeyboard.js';
 import {reduceHostKey} from './hostKeys.js';
 
+/** At two paced reports a character, this much text takes about 10 s. */
+export const MAX_TEXT_LENGTH = 500;
+
 const INITIAL_STATE = {
   /** MODIFIER_BITS that the on-screen keys add to the next key. */
   latchedModifiers: 0,
   hardwareModifiers: INITIAL_MODIFIERS,
-  /** `status` is 'idle', 'pending', 'sent', 'unsupported' or 'failed'. */
+  /** `status` is 'idle', 'pending', 'sent', 'unsupported', 'tooLong' or 'failed'. */
   lastKey: {key: null, status: 'idle'},
 };
 
@@ -28,22 +31,24 @@ export function createKeyForwarder({bt, settings, buildInfo}) {
   let translation = INITIAL_TRANSLATION;
   let multiTapTimer = null;
 
-  async function sendKey(key, modifierBits, displayedKey = key) {
-    const keystroke = KEYSTROKES.get(key);
-    const showStatus = status =>
-      store.setState({lastKey: {key: displayedKey, status}});
-    if (!keystroke) {
-      showStatus('unsupported');
+  function showKey(key, status) {
+    store.setState({lastKey: {key, status}});
+  }
+
+  async function showDelivery(key, delivery) {
+    showKey(key, 'sent');
+    if (!(await delivery)) {
+      showKey(key, 'failed');
+    }
+  }
+
+  function sendKey(key, modifierBits, displayedKey = key) {
+    if (!KEYSTROKES.has(key)) {
+      showKey(key, 'unsupported');
       return;
     }
-    showStatus('sent');
-    const wasSent = await bt.sendKey(
-      keystroke.code,
-      keystroke.modifiers | modifierBits,
-    );
-    if (!wasSent) {
-      showStatus('failed');
-    }
+    const {code, modifiers} = KEYSTROKES.get(key);
+    showDelivery(displayedKey, bt.sendKey(code, modifiers | modifierBits));
   }
 
   function applyTranslation({state, symbols}) {
@@ -52,7 +57,7 @@ export function createKeyForwarder({bt, settings, buildInfo}) {
     symbols.forEach(symbol => sendKey(getDachenKey(symbol), 0, symbol));
     const pendingSymbol = getPendingSymbol(state);
     if (pendingSymbol) {
-      store.setState({lastKey: {key: pendingSymbol, status: 'pending'}});
+      showKey(pendingSymbol, 'pending');
       multiTapTimer = setTimeout(
         flushPendingSymbol,
         settings.store.getState().multiTapMs,
@@ -64,12 +69,16 @@ export function createKeyForwarder({bt, settings, buildInfo}) {
     applyTranslation(flushTranslation(translation));
   }
 
+  /** Precedes every key other than a Zhuyin symbol. */
+  function endSyllable() {
+    flushPendingSymbol();
+    translation = INITIAL_TRANSLATION;
+  }
+
   /** Sends a character or a named key, with the latched modifiers. */
   function pressKey(key, modifierBits = 0) {
     const {latchedModifiers} = store.getState();
-    flushPendingSymbol();
-    // Any key other than a Zhuyin symbol ends the syllable.
-    translation = INITIAL_TRANSLATION;
+    endSyllable();
     store.setState({latchedModifiers: 0});
     sendKey(key, modifierBits | latchedModifiers);
   }
@@ -86,6 +95,25 @@ export function createKeyForwarder({bt, settings, buildInfo}) {
     } else if (!isRepeat) {
       applyTranslation(
         translateKeyPress(translation, {...press, layoutKey}, multiTapMs),
+      );
+    }
+  }
+
+  /** Types a clip or a symbol from one of the keyboard's panels: all of it, or nothing. */
+  function typeText(text) {
+    const characters = [...text];
+    const unsupportedCharacter = characters.find(
+      character => !KEYSTROKES.has(character),
+    );
+    endSyllable();
+    if (unsupportedCharacter) {
+      showKey(unsupportedCharacter.replace(/[\r\n]/, '↵'), 'unsupported');
+    } else if (characters.length > MAX_TEXT_LENGTH) {
+      showKey(null, 'tooLong');
+    } else {
+      showDelivery(
+        null,
+        bt.sendKeys(characters.map(character => KEYSTROKES.get(character))),
       );
     }
   }
@@ -140,5 +168,12 @@ export function createKeyForwarder({bt, settings, buildInfo}) {
     store.setState(INITIAL_STATE);
   }
 
-  return {store, handleInputEvent, pressKey, toggleModifier, resetKeys};
+  return {
+    store,
+    handleInputEvent,
+    pressKey,
+    typeText,
+    toggleModifier,
+    resetKeys,
+  };
 }

@@ -98,18 +98,28 @@ export function createBluetoothBridge({bluetoothModule, permissions}) {
     return wasReleased;
   }
 
+  async function sendUntilFailure(keystrokes) {
+    for (const {code, modifiers} of keystrokes) {
+      if (!(await sendKeystroke(code, modifiers))) {
+        return false;
+      }
+    }
+    return true;
+  }
+
   /**
-   * Presses and releases the key with the HID usage `code`, after all earlier
-   * keys. Resolves false if that failed.
+   * Presses and releases each `{code, modifiers}`, after all earlier keys.
+   * `code` is a HID usage. Resolves false at the first key that fails.
    */
-  function sendKey(code, modifiers = 0) {
-    return enqueueTask(() => sendKeystroke(code, modifiers)).catch(() => false);
+  function sendKeys(keystrokes) {
+    return enqueueTask(() => sendUntilFailure(keystrokes)).catch(() => false);
   }
 
   return {
     getStatus,
     subscribeToState,
-    sendKey,
+    sendKeys,
+    sendKey: (code, modifiers = 0) => sendKeys([{code, modifiers}]),
     requestPermission: () =>
       permissions.requestPermissions(RUNTIME_PERMISSIONS),
     openAppSettings: () => permissions.openAppSettings(),

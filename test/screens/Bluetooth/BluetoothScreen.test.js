@@ -5,6 +5,7 @@ import {createTextEditor} from '../../../dev/fakes/ime/createTextEditor.js';
 import {getProfile} from '../../../engine/input/devices/profiles.js';
 import {REGISTRATION_TIMEOUT_MS} from '../../../services/bluetooth/hostConnection.js';
 import {renderApp} from '../../support/renderApp.js';
+import {returnToApp} from '../../support/returnToApp.js';
 
 const CONNECTED = {
   pairedHosts: SAMPLE_HOSTS,
@@ -21,6 +22,7 @@ async function renderBluetooth(phoneState = {}, permissionState = {}) {
     },
   });
   return {
+    platform: app.platform,
     phoneStore: app.platform.bluetoothModule.simulator.store,
     permissionStore: app.platform.permissions.simulator.store,
     imeSimulator: app.platform.imeModule.simulator,
@@ -70,6 +72,19 @@ describe('the status panel', () => {
     await pressControl('Open app settings');
 
     expect(permissionStore.getState().isAppSettingsOpen).toBe(true);
+  });
+
+  test('shows "No host paired" on return from granting the permission in settings', async () => {
+    const {platform, permissionStore} = await renderBluetooth(
+      {},
+      {isGranted: false},
+    );
+
+    await returnToApp(platform, () =>
+      permissionStore.setState({isGranted: true}),
+    );
+
+    expect(screen.getByText('No host paired')).toBeOnTheScreen();
   });
 
   test('says that a phone without the HID device profile is unsupported', async () => {

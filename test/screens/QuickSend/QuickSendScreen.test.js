@@ -6,6 +6,7 @@ import {
 } from '@testing-library/react-native';
 import {createFakeImeModule} from '../../../dev/fakes/ime/createFakeImeModule.js';
 import {renderApp} from '../../support/renderApp.js';
+import {returnToApp} from '../../support/returnToApp.js';
 
 const AUTO_TAP_SWITCH = {name: 'Auto-tap the send button'};
 
@@ -16,6 +17,7 @@ async function renderQuickSend({isGranted = false, ...options} = {}) {
     ...options,
   });
   return {
+    platform: app.platform,
     getSettings: app.services.settings.store.getState,
     accessibilityStore: app.platform.accessibilityModule.simulator.store,
   };
@@ -47,6 +49,16 @@ test('enables the auto-tap switch when accessibility becomes granted', async () 
   await act(async () => accessibilityStore.setState({isGranted: true}));
 
   expect(screen.getByRole('switch', AUTO_TAP_SWITCH)).toBeEnabled();
+});
+
+test('shows "Granted" on return from settings, before the service has connected', async () => {
+  const {platform, accessibilityStore} = await renderQuickSend();
+
+  await returnToApp(platform, () =>
+    accessibilityStore.setState({isGranted: true, isConnected: false}),
+  );
+
+  expect(screen.getByText('Granted')).toBeOnTheScreen();
 });
 
 test('shows a toast when accessibility is revoked while auto-tap is on', async () => {
@@ -83,7 +95,7 @@ test.each([
 
 test('opens App info from the restricted settings help', async () => {
   const {accessibilityStore} = await renderQuickSend();
-  await pressControl('button', 'Is the switch greyed out?');
+  await pressControl('button', 'Seeing “Restricted setting”?');
 
   await pressControl('button', 'Open App info');
 
@@ -95,7 +107,7 @@ test('omits the restricted settings help before Android 13', async () => {
 
   await renderQuickSend({platformOverrides: {imeModule}});
 
-  expect(screen.queryByText('Is the switch greyed out?')).toBeNull();
+  expect(screen.queryByText('Seeing “Restricted setting”?')).toBeNull();
 });
 
 test('shows a practice message that the send button sent', async () => {

@@ -120,6 +120,29 @@ describe('soft and on-screen keys', () => {
   });
 });
 
+describe('text from a keyboard panel', () => {
+  test('is typed before the next key', async () => {
+    const keyboard = await connectKeyboard();
+
+    keyboard.keyForwarder.typeText('Wi-Fi 5G!');
+    keyboard.keyForwarder.pressKey('Enter');
+
+    expect(await keyboard.readReceivedText()).toBe('Wi-Fi 5G![Enter]');
+  });
+
+  test.each([
+    ['Chinese', 'ok 好'],
+    ['a line break', 'ls\n'],
+    ['501 characters', 'a'.repeat(501)],
+  ])('is not typed at all when it has %s', async (_, text) => {
+    const keyboard = await connectKeyboard();
+
+    keyboard.keyForwarder.typeText(text);
+
+    expect(await keyboard.readReceivedText()).toBe('');
+  });
+});
+
 describe('Zhuyin for the host', () => {
   test.each([
     ['ㄋㄧˇ ㄏㄠˇ', 's u r r c l r r', 'su3cl3'],

@@ -53,6 +53,14 @@ test('resolves false when the press is dropped', async () => {
   expect(await bt.sendKey(USAGE_A)).toBe(false);
 });
 
+test('sends no more of a key list after a dropped press', async () => {
+  const {bt, reports} = await connectBridge(['dropped']);
+
+  await bt.sendKeys([USAGE_A, USAGE_B].map(code => ({code, modifiers: 0})));
+
+  expect(reports).toEqual([]);
+});
+
 test('repeats a dropped release', async () => {
   const {bt, reports} = await connectBridge(['sent', 'dropped', 'throws']);
 
