@@ -20,7 +20,9 @@ export function findProfileKeyCode(profile, keyName) {
   const assignedKeyCodes = {Sym: profile.symKey, Alt: profile.altKey};
   return (
     assignedKeyCodes[keyName] ??
-    profile.keyRows.flat().find(({key}) => key === keyName)?.keyCode
+    profile.keyRows
+      .map(row => row.find(({key}) => key === keyName))
+      .find(Boolean)?.keyCode
   );
 }
 
