@@ -2,20 +2,17 @@ import {StyleSheet, View} from 'react-native';
 import useTheme from '../../hooks/useTheme.js';
 import FittedText from '../text/FittedText.js';
 import KeyboardText from '../text/KeyboardText.js';
-import {estimateEms} from '../text/textWidth.js';
+import {getFittingFontSize} from '../text/textWidth.js';
 
 const MAX_HINT_SIZE = 11;
 const MIN_HINT_SIZE = 8;
-const HINT_MARGIN = 2;
 
 /** A candidate above its key `hint`. The preferred one is what Space commits. */
 export default function SlotFace({slot, hint, isPreferred, isPressed}) {
   const colors = useTheme();
 
   function renderHint() {
-    const fittingSize = Math.floor(
-      (slot.frame.width - HINT_MARGIN) / estimateEms(hint),
-    );
+    const fittingSize = getFittingFontSize(hint, slot.frame.width);
     return (
       <KeyboardText
         size={Math.max(MIN_HINT_SIZE, Math.min(MAX_HINT_SIZE, fittingSize))}

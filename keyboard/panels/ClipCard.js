@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     paddingLeft: 9,
   },
   hint: {flexShrink: 0, width: 16},
-  text: {flex: 1, lineHeight: 16},
+  text: {flex: 1, lineHeight: 16, minWidth: 0},
   menuButton: {width: 32},
 });

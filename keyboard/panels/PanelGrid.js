@@ -1,7 +1,12 @@
 import {useEffect, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import useInputState from '../../store/useInputState.js';
-import {PANEL_PADDING, PANEL_ROW_COUNT, PANEL_ROW_HEIGHT} from '../metrics.js';
+import {
+  MIN_LANDSCAPE_WIDTH,
+  PANEL_PADDING,
+  PANEL_ROW_COUNT,
+  PANEL_ROW_HEIGHT,
+} from '../metrics.js';
 import ThemedArea from '../theme/ThemedArea.js';
 
 const INITIAL_ROW_COUNT = 6;
@@ -17,8 +22,11 @@ export default function PanelGrid({
   rowHeight = PANEL_ROW_HEIGHT,
   Cell,
 }) {
-  const {items, columnCount, focusedIndex} = panel;
+  const {items, focusedIndex} = panel;
   const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
+  // Key hints follow the engine's columns; without them, landscape fits twice as many.
+  const isDoubled = !hasHardwareKeyboard && width >= MIN_LANDSCAPE_WIDTH;
+  const columnCount = panel.columnCount * (isDoubled ? 2 : 1);
   const listRef = useRef(null);
   const cellSize = {
     width: (width - 2 * PANEL_PADDING) / columnCount,
@@ -34,6 +42,7 @@ export default function PanelGrid({
   return (
     <ThemedArea area="keys" style={styles.grid}>
       <FlatList
+        key={columnCount}
         ref={listRef}
         testID="panelGrid"
         data={items}
@@ -41,7 +50,7 @@ export default function PanelGrid({
         numColumns={columnCount}
         initialNumToRender={INITIAL_ROW_COUNT}
         maxToRenderPerBatch={INITIAL_ROW_COUNT}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="always"
         keyExtractor={(item, index) => String(item.id ?? index)}
         getItemLayout={(data, rowIndex) => ({

@@ -5,7 +5,7 @@ import useServices from '../../hooks/useServices.js';
 import useInputState from '../../store/useInputState.js';
 import StripButton from '../controls/StripButton.js';
 import KeyboardText from '../text/KeyboardText.js';
-import {truncateStart} from '../text/textWidth.js';
+import {getAvailableEms, truncateStart} from '../text/textWidth.js';
 
 const FONT_SIZE = 17;
 
@@ -27,7 +27,10 @@ export default function CalculatorRow({width}) {
         size={FONT_SIZE}
         ellipsizeMode="head"
         style={styles.expression}>
-        {truncateStart(expressionText, (width - CONTROLS_WIDTH) / FONT_SIZE)}
+        {truncateStart(
+          expressionText,
+          getAvailableEms(width - CONTROLS_WIDTH, FONT_SIZE),
+        )}
       </KeyboardText>
       <StripButton
         icon="close"

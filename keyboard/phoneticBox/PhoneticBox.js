@@ -21,10 +21,7 @@ export default function PhoneticBox({symbols, pinyin, width}) {
       testID="phoneticBox"
       accessible
       aria-label={getPhoneticText({mode: 'composing', symbols, pinyin})}
-      style={[
-        styles.box,
-        fitted.isStacked ? styles.stacked : styles.singleLine,
-      ]}>
+      style={[styles.box, !fitted.isStacked && styles.singleLine]}>
       <View style={styles.symbols}>
         {fitted.symbols.map((symbol, index) => (
           <ZhuyinSymbol
@@ -49,7 +46,6 @@ export default function PhoneticBox({symbols, pinyin, width}) {
 const styles = StyleSheet.create({
   box: {flex: 1, overflow: 'hidden', paddingLeft: LEFT_PADDING},
   singleLine: {alignItems: 'center', flexDirection: 'row', gap: PINYIN_GAP},
-  stacked: {paddingBottom: 2},
   symbols: {alignItems: 'center', flexDirection: 'row'},
   pinyin: {flexShrink: 1},
 });

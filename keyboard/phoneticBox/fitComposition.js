@@ -1,4 +1,8 @@
-import {estimateEms, truncateStart} from '../text/textWidth.js';
+import {
+  estimateEms,
+  getAvailableEms,
+  truncateStart,
+} from '../text/textWidth.js';
 
 const SINGLE_LINE = {isStacked: false, symbolSize: 17, pinyinSize: 14};
 const STACKED = {isStacked: true, symbolSize: 15, pinyinSize: 11};
@@ -19,11 +23,16 @@ export function fitComposition({symbols, pinyin}, width) {
   }
   const partialSyllable = /^…\S* /;
   return {
-    symbols: [...truncateStart(symbols.join(''), width / STACKED.symbolSize)],
-    pinyin: truncateStart(pinyin, width / STACKED.pinyinSize).replace(
-      partialSyllable,
-      '…',
-    ),
+    symbols: [
+      ...truncateStart(
+        symbols.join(''),
+        getAvailableEms(width, STACKED.symbolSize),
+      ),
+    ],
+    pinyin: truncateStart(
+      pinyin,
+      getAvailableEms(width, STACKED.pinyinSize),
+    ).replace(partialSyllable, '…'),
     ...STACKED,
   };
 }

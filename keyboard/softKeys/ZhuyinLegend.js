@@ -3,12 +3,22 @@ import ZhuyinSymbol from '../../components/ZhuyinSymbol.js';
 import useTheme from '../../hooks/useTheme.js';
 import KeyboardText from '../text/KeyboardText.js';
 
+const MAX_SYMBOL_SIZE = 17;
+
+/** The share of its frame that each of a key's two symbols can take. */
+const SYMBOL_WIDTH_SHARE = 0.395;
+
+/** A wider key, as in landscape, has its letter beside its symbols. */
+const MIN_WIDE_ASPECT_RATIO = 1.45;
+
 /** A letter and its symbols. The second symbol, which takes two presses, is in the accent colour. */
 export default function ZhuyinLegend({letter, symbols, frame}) {
   const colors = useTheme();
-  const isWide = frame.width > 1.3 * frame.height;
+  const isWide = frame.width > MIN_WIDE_ASPECT_RATIO * frame.height;
   const symbolSize =
-    symbols.length === 1 ? 17 : Math.min(17, Math.floor(frame.width * 0.395));
+    symbols.length === 1
+      ? MAX_SYMBOL_SIZE
+      : Math.min(MAX_SYMBOL_SIZE, Math.floor(frame.width * SYMBOL_WIDTH_SHARE));
 
   return (
     <View style={isWide ? styles.sideBySide : styles.stacked}>

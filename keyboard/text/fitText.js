@@ -1,6 +1,8 @@
 import {
   ELLIPSIS,
   estimateEms,
+  getAvailableEms,
+  getFittingFontSize,
   splitGraphemes,
   truncateEnd,
   truncateStart,
@@ -11,7 +13,7 @@ const EXCERPT_FONT_SIZE = 15;
 
 /** Returns `text` on one line in the largest font that fits, or null. */
 function shrinkToFit(text, {width, maxFontSize}) {
-  const fontSize = Math.min(maxFontSize, Math.floor(width / estimateEms(text)));
+  const fontSize = Math.min(maxFontSize, getFittingFontSize(text, width));
   return fontSize >= MIN_FONT_SIZE ? {text, fontSize, lineCount: 1} : null;
 }
 
@@ -38,7 +40,10 @@ function excerptDifference(text, referenceText, maxEms) {
 export function fitText(text, limits) {
   return (
     shrinkToFit(text, limits) ?? {
-      text: truncateStart(text, 2 * Math.floor(limits.width / MIN_FONT_SIZE)),
+      text: truncateStart(
+        text,
+        2 * Math.floor(getAvailableEms(limits.width, MIN_FONT_SIZE)),
+      ),
       fontSize: MIN_FONT_SIZE,
       lineCount: 2,
     }
@@ -52,7 +57,7 @@ export function fitAlternative(text, referenceText, limits) {
       text: excerptDifference(
         text,
         referenceText,
-        limits.width / EXCERPT_FONT_SIZE,
+        getAvailableEms(limits.width, EXCERPT_FONT_SIZE),
       ),
       fontSize: EXCERPT_FONT_SIZE,
       lineCount: 1,

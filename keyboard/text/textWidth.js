@@ -10,6 +10,19 @@ const GRAPHEME_PATTERN =
 const FIRST_WIDE_CODE_POINT = 0x2000;
 const EMOJI_PATTERN = /[\u{1f000}-\u{1ffff}]|\ufe0f/u;
 
+/** Android rounds a font size up to whole pixels, which widens text by about this ratio. */
+const FONT_ROUNDING_RATIO = 1.03;
+
+/** Returns how many ems of text fit `width` at `fontSize`. */
+export function getAvailableEms(width, fontSize) {
+  return width / (fontSize * FONT_ROUNDING_RATIO);
+}
+
+/** Returns the largest font size at which `text` fits `width`. */
+export function getFittingFontSize(text, width) {
+  return Math.floor(getAvailableEms(width, 1) / estimateEms(text));
+}
+
 export function splitGraphemes(text) {
   return text.match(GRAPHEME_PATTERN) ?? [];
 }

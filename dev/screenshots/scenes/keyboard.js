@@ -162,7 +162,7 @@ const SOFT_KEY_SCENES = [
   {
     name: 'caps-lock',
     phone: {fieldType: 'password'},
-    act: createTappingAct('Shift Shift'),
+    act: ({page}) => page.getByTestId('softKey-Shift').dblclick(),
   },
   {
     name: 'numbers',

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
 import {PANEL_ROW_HEIGHT} from '../../../keyboard/metrics.js';
 import {renderKeyboard} from '../../support/renderKeyboard.js';
@@ -40,6 +40,21 @@ describe('symbols', () => {
 
     expect(keyboard.getView().panel.items.length).toBeGreaterThan(200);
     expect(screen.getAllByTestId(/^panelItem-/).length).toBeLessThan(50);
+  });
+
+  test('doubles its columns when a touchscreen rotates', async () => {
+    const keyboard = await renderKeyboard();
+    await keyboard.pressButton('Symbols and emoji');
+    await keyboard.pressButton('Flags', 'tab');
+    const portraitItemCount = screen.getAllByTestId(/^panelItem-/).length;
+
+    fireEvent(screen.getByTestId('keyboard'), 'layout', {
+      nativeEvent: {layout: {width: 800}},
+    });
+
+    expect(screen.getAllByTestId(/^panelItem-/)).toHaveLength(
+      2 * portraitItemCount,
+    );
   });
 
   test('shows the letter that selects an item', async () => {
