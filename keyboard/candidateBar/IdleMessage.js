@@ -11,6 +11,7 @@ export default function IdleMessage() {
   const field = useInputState(state => state.field);
   const isDeviceLocked = useInputState(state => state.isDeviceLocked);
   const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
+  const hasKeyConsumer = useInputState(state => state.hasKeyConsumer);
   const shortcutBindings = useInputState(
     state => state.profile.shortcutBindings,
   );
@@ -24,7 +25,7 @@ export default function IdleMessage() {
   if (field.isPrivate) {
     return <BarCaption icon="visibility-off" message={t('idle.incognito')} />;
   }
-  if (!hasHardwareKeyboard || field.isDirect) {
+  if (!hasHardwareKeyboard || hasKeyConsumer || field.isDirect) {
     return (
       <BarCaption message={t('common:appName')}>
         <PomeloMark size={18} />

@@ -36,6 +36,7 @@ export function createInputController(services) {
       clips: clipboard.store.getState(),
       apiLevel: buildInfo.apiLevel,
       isPractice: practice !== null,
+      hasKeyConsumer: screenHooks.getKeyConsumer() !== null,
     };
   }
 

@@ -109,6 +109,7 @@ export function createViewSelector() {
       profile,
       hasHardwareKeyboard,
       isDeviceLocked: state.isDeviceLocked,
+      hasKeyConsumer: context.hasKeyConsumer,
     };
   };
 }
