@@ -33,6 +33,12 @@ describe('a key consumer', () => {
     expect(keyboard.getSymbols()).toEqual([]);
   });
 
+  test('is announced to the view', async () => {
+    const {keyboard} = await createConsumingKeyboard();
+
+    expect(keyboard.getView().hasKeyConsumer).toBe(true);
+  });
+
   test('gets the Menu key, so that it can be assigned as Sym', async () => {
     const {keyboard, events} = await createConsumingKeyboard();
 
