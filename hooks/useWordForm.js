@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {toUserDataError} from '../services/dictionary/userDataError.js';
 import {
   parseWordForm,
-  validateHanzi,
+  suggestWordReading,
 } from '../services/dictionary/wordSchema.js';
 import useServices from './useServices.js';
 
@@ -21,26 +21,17 @@ export default function useWordForm(word) {
   const [fieldErrors, setFieldErrors] = useState({});
   const [saveErrorCode, setSaveErrorCode] = useState(null);
   const isReadingEditedRef = useRef(false);
+  const latestHanziRef = useRef(null);
 
   function setField(name, text) {
     setFields(previousFields => ({...previousFields, [name]: text}));
     setFieldErrors(previousErrors => ({...previousErrors, [name]: null}));
   }
 
-  async function suggestReading(hanzi) {
-    if (!lexicon || validateHanzi(hanzi)) {
-      return null;
-    }
-    // The user can still type the reading if the lookup fails.
-    return lexicon.suggestReading(hanzi).catch(() => null);
-  }
-
-  const latestHanziRef = useRef(null);
-
   async function changeHanzi(text) {
     setField('hanzi', text);
     latestHanziRef.current = text;
-    const zhuyin = await suggestReading(text.trim());
+    const zhuyin = await suggestWordReading(lexicon, text.trim());
     if (latestHanziRef.current === text && !isReadingEditedRef.current) {
       const isUnchanged = text === initialFields.hanzi;
       setField(

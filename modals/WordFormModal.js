@@ -39,6 +39,7 @@ export default function WordFormModal({isVisible, word, onDelete, onClose}) {
           <TextField
             {...getFieldProps('hanzi')}
             placeholder={t('form.hanziPlaceholder')}
+            autoFocus={!word.hanzi}
             onChangeText={form.changeHanzi}
           />
         </View>
@@ -55,6 +56,7 @@ export default function WordFormModal({isVisible, word, onDelete, onClose}) {
         {...getFieldProps('zhuyin')}
         hint={t('form.zhuyinHint')}
         autoCorrect={false}
+        style={styles.zhuyin}
         onChangeText={form.changeZhuyin}
       />
       {form.saveErrorCode && (
@@ -79,4 +81,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 10},
   hanzi: {flex: 2},
   frequency: {flex: 1},
+  // Raleway has its own tone marks, too small to tell apart.
+  zhuyin: {fontFamily: 'sans-serif', fontSize: 18},
 });

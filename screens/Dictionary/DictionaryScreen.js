@@ -9,8 +9,10 @@ import TaskProgress from '../../components/TaskProgress.js';
 import UndoBar from '../../components/UndoBar.js';
 import useServices from '../../hooks/useServices.js';
 import WordFormModal from '../../modals/WordFormModal.js';
+import {suggestWordReading} from '../../services/dictionary/wordSchema.js';
 import useRunningTask from '../../store/useRunningTask.js';
 import DictionaryMenu from './DictionaryMenu.js';
+import useLearningPause from './useLearningPause.js';
 import useWordDeletion from './useWordDeletion.js';
 import useWordSearch from './useWordSearch.js';
 import WordList from './WordList.js';
@@ -18,17 +20,26 @@ import WordListStatus from './WordListStatus.js';
 
 export default function DictionaryScreen() {
   const {t} = useTranslation('dictionary');
-  const {dictionaryTransfer, taskRunner} = useServices();
+  const {dictionaryTransfer, lexicon, taskRunner} = useServices();
   const isTaskRunning = useRunningTask(Boolean);
   const search = useWordSearch();
   const {deletedWord, deleteWord, undoDeletion, discardUndo} =
     useWordDeletion();
   const [form, setForm] = useState({key: 0, word: {}, isVisible: false});
   const hasWords = search.result.totalCount > 0;
-  const hasRows = search.result.words?.length > 0;
+  const isSearching = search.query !== '';
+
+  useLearningPause();
 
   function openForm(word = {}) {
     setForm({key: form.key + 1, word, isVisible: true});
+  }
+
+  /** Starts from the search text if that is a Chinese word. */
+  async function openFormForQuery() {
+    const hanzi = search.query.trim();
+    const zhuyin = await suggestWordReading(lexicon, hanzi);
+    openForm(zhuyin ? {hanzi, zhuyin} : {});
   }
 
   function closeForm() {
@@ -59,7 +70,7 @@ export default function DictionaryScreen() {
       }
       overlay={
         <>
-          {hasRows && !isTaskRunning && (
+          {hasWords && !isSearching && !isTaskRunning && (
             <AddButton label={t('addWord')} onPress={() => openForm()} />
           )}
           {deletedWord && (
@@ -73,7 +84,7 @@ export default function DictionaryScreen() {
           <TaskProgress />
         </>
       }>
-      {(hasWords || search.query !== '') && (
+      {(hasWords || isSearching) && (
         <View style={styles.search}>
           <SearchField
             value={search.query}
@@ -85,7 +96,7 @@ export default function DictionaryScreen() {
       <WordList search={search} onEdit={openForm} onDelete={deleteWord}>
         <WordListStatus
           search={search}
-          onAdd={openForm}
+          onAdd={openFormForQuery}
           onImport={() => startTask('importFile')}
         />
       </WordList>

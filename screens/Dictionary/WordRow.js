@@ -5,25 +5,29 @@ import AppText from '../../components/AppText.js';
 import Badge from '../../components/Badge.js';
 import SwipeToDeleteRow from '../../components/SwipeToDeleteRow.js';
 import Touchable from '../../components/Touchable.js';
+import ReadingText from './ReadingText.js';
 
 export default function WordRow({word, onEdit, onDelete}) {
   const {t} = useTranslation('dictionary');
+  const source = t(`sources.${word.source}`);
+  const frequency = t('frequency', {freq: word.freq});
 
   return (
     <SwipeToDeleteRow onDelete={() => onDelete(word)}>
-      <Touchable onPress={() => onEdit(word)} style={styles.row}>
+      <Touchable
+        aria-label={[word.hanzi, word.zhuyin, source, frequency].join(', ')}
+        onPress={() => onEdit(word)}
+        style={styles.row}>
         <View style={styles.texts}>
           <AppText style={styles.hanzi}>{word.hanzi}</AppText>
-          <AppText variant="label" color="secondaryText">
-            {word.zhuyin}
-          </AppText>
+          <ReadingText zhuyin={word.zhuyin} />
         </View>
-        <Badge label={t(`sources.${word.source}`)} />
+        <Badge label={source} />
         <AppText
           variant="caption"
           color="secondaryText"
           style={styles.frequency}>
-          {t('frequency', {freq: word.freq})}
+          {frequency}
         </AppText>
       </Touchable>
     </SwipeToDeleteRow>

@@ -20,6 +20,7 @@ import {readBackup} from './readBackup.js';
 import {
   commitRestore,
   createStagingTable,
+  discardUnfinishedRestore,
   rollBackRestore,
 } from './restoreJournal.js';
 import {writeBackup} from './writeBackup.js';
@@ -83,9 +84,7 @@ export function createBackup({
   }
 
   async function replaceStoredData(archive, checkpoint) {
-    if (!(await rollBackRestore(stores))) {
-      throw new UserDataError('restoreFailed');
-    }
+    await discardUnfinishedRestore(stores);
     try {
       await stageRows(CLIP_ENTRY_TABLE, archive.clips, () => checkpoint(0));
       await stageRows(

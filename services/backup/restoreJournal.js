@@ -46,32 +46,31 @@ export async function commitRestore({userDatabase, settings}, nextSettings) {
   });
 }
 
-/** Resolves whether the stored settings now equal `previousJson`. */
 async function revertSettings(settings, previousJson) {
-  return (
+  const isReverted =
     previousJson === JSON.stringify(settings.store.getState()) ||
-    settings.update(parseSettings(JSON.parse(previousJson)))
-  );
+    (await settings.update(parseSettings(JSON.parse(previousJson))));
+  if (!isReverted) {
+    throw new Error('Could not write the settings of RestoreJournal');
+  }
+}
+
+/** Puts back the journal's settings, if any, and drops the staging tables. */
+export async function discardUnfinishedRestore({userDatabase, settings}) {
+  const [journal] = userDatabase.getAllSync('SELECT * FROM RestoreJournal');
+  if (journal) {
+    await revertSettings(settings, journal.previousSettings);
+    userDatabase.execSync('DELETE FROM RestoreJournal');
+  }
+  for (const table of RESTORED_TABLES) {
+    userDatabase.execSync(`DROP TABLE IF EXISTS ${getStagingName(table)}`);
+  }
 }
 
 /**
- * Undoes a restore that failed or whose process died; otherwise does nothing.
- * Never rejects. Resolves false if the next start has to try again.
+ * Undoes a restore that failed or whose process died. Never rejects: what it
+ * cannot undo stays in the journal for the next start.
  */
-export async function rollBackRestore({userDatabase, settings}) {
-  try {
-    const [journal] = userDatabase.getAllSync('SELECT * FROM RestoreJournal');
-    if (journal) {
-      if (!(await revertSettings(settings, journal.previousSettings))) {
-        return false;
-      }
-      userDatabase.execSync('DELETE FROM RestoreJournal');
-    }
-    for (const table of RESTORED_TABLES) {
-      userDatabase.execSync(`DROP TABLE IF EXISTS ${getStagingName(table)}`);
-    }
-    return true;
-  } catch {
-    return false;
-  }
+export async function rollBackRestore(stores) {
+  await Promise.allSettled([discardUnfinishedRestore(stores)]);
 }

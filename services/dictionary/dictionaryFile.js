@@ -114,7 +114,7 @@ export async function parseDictionaryFile({name, bytes}, lexicon, checkpoint) {
     });
   });
 
-  if (words.length <= skippedLines.length && UNDECODED_CHARACTER.test(text)) {
+  if (words.length === 0 && UNDECODED_CHARACTER.test(text)) {
     throw new UserDataError('unsupportedEncoding');
   }
   return {words, skippedLines};

@@ -35,6 +35,13 @@ export function parseWordReading(text, hanzi) {
   return alignedReading ?? parseReading(text);
 }
 
+/** Resolves the reading to offer in the word form, or null; the user can still type one. */
+export async function suggestWordReading(lexicon, hanzi) {
+  return lexicon && validateHanzi(hanzi) === null
+    ? lexicon.suggestReading(hanzi).catch(() => null)
+    : null;
+}
+
 /** Adds the derived columns of UserWord. */
 export function toWordRow({hanzi, zhuyin, freq, source, createdAt}) {
   const {pinyin, initials} = describeReading(zhuyin);
@@ -61,7 +68,10 @@ const optionalFrequencySchema = v.pipe(
   v.string(),
   v.trim(),
   v.transform(text => (text === '' ? undefined : Number(text))),
-  v.check(freq => freq === undefined || isFrequency(freq), 'invalidFrequency'),
+  v.check(
+    freq => freq === undefined || isFrequency(freq),
+    'frequencyOutOfRange',
+  ),
 );
 
 const wordFormSchema = v.object({

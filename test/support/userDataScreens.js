@@ -1,8 +1,17 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {renderApp} from './renderApp.js';
 
+/** Also flushes the updates that the handler makes before its first timer or query. */
+function pressElement(element) {
+  return act(async () => {
+    fireEvent.press(element);
+  });
+}
+
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
+  await pressElement(
+    await screen.findByRole('button', {name, disabled: false}),
+  );
 }
 
 /** Renders the Dictionary screen with `words`, and waits for its list. */
@@ -16,5 +25,5 @@ export async function renderDictionary(words = []) {
 
 export async function selectMenuItem(title) {
   await pressButton('Import and export');
-  fireEvent.press(await screen.findByText(title));
+  await pressElement(await screen.findByText(title));
 }

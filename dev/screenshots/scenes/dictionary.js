@@ -35,7 +35,7 @@ function pickBig5File({platform}) {
   });
 }
 
-async function pickOwnBackup({services, platform}) {
+function pickOwnBackup({services, platform}) {
   services.userDictionary.recordCommit({
     words: [
       {hanzi: '麻豆', zhuyin: 'ㄇㄚˊ ㄉㄡˋ'},
@@ -45,14 +45,15 @@ async function pickOwnBackup({services, platform}) {
   platform.files.shareFile = async file => {
     platform.files.pickFile = async () => file;
   };
-  await services.backup.shareArchive();
 }
 
-function startEndlessImport({services}) {
-  services.taskRunner.runTask(
-    'importFile',
-    ({onProgress}) => new Promise(() => onProgress(0.42)),
-  );
+function pickFileThatStalls({services, platform}) {
+  const text = '文旦\tㄨㄣˊ ㄉㄢˋ\n'.repeat(3000);
+  platform.files.pickFile = async () => ({
+    name: 'words.txt',
+    bytes: new TextEncoder().encode(text),
+  });
+  services.userDictionary.addWords = () => new Promise(() => {});
 }
 
 function clickButton(labelKey) {
@@ -76,6 +77,8 @@ async function swipeRow({page}) {
   await page.mouse.move(x + 200, y + 20);
   await page.mouse.down();
   await page.mouse.move(x + 40, y + 20, {steps: 10});
+  // Released over the row, the mouse would also click it.
+  await page.mouse.move(x + 40, y - 30);
   await page.mouse.up();
 }
 
@@ -121,7 +124,10 @@ const dictionaryScenes = [
   {
     name: 'progress',
     prepare: addSampleWords,
-    act: ({runInPage}) => runInPage(startEndlessImport),
+    async act(context) {
+      await context.runInPage(pickFileThatStalls);
+      await selectMenuItem('importFile')(context);
+    },
   },
   {
     name: 'summary',
@@ -149,7 +155,10 @@ const backupScenes = [
   {
     name: 'confirm',
     prepare: pickOwnBackup,
-    act: clickButton('backup:restore.action'),
+    async act(context) {
+      await clickButton('backup:backUp.action')(context);
+      await clickButton('backup:restore.action')(context);
+    },
   },
   {
     name: 'error',

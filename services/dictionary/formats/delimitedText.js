@@ -39,6 +39,23 @@ export function splitLines(text, maxLineCount) {
   return lines;
 }
 
+export function isComment(line) {
+  return /^\s*"?#/.test(line);
+}
+
+export function isBlankRow(line) {
+  return /^[\s,;|"]*$/.test(line);
+}
+
+/** Returns a tab, or what a spreadsheet replaced the tabs of `lines` with. */
+export function detectDelimiter(lines) {
+  return (
+    ['\t', ';', ','].find(delimiter =>
+      lines.some(line => line.includes(delimiter)),
+    ) ?? '\t'
+  );
+}
+
 /** Returns the trimmed fields of one line. */
 export function splitFields(line, delimiter) {
   // Papa.parse is many times slower than split, and needs a quote to follow its delimiter directly.

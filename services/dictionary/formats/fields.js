@@ -5,7 +5,9 @@ import {parseWordReading} from '../wordSchema.js';
 /** Other products count on unrelated scales. This much outranks most homophones. */
 const MAX_FOREIGN_FREQUENCY = 5;
 
-const ZHUYIN_FIELD = /^[ㄅ-ㄩ˙][ㄅ-ㄩˉˊˇˋ˙\s,'-]*$/;
+const ZHUYIN_FIELD = /^[一丨\s]*[ㄅ-ㄩˉˊˇˋ˙][一丨ㄅ-ㄩˉˊˇˋ˙\s,'-]*$/;
+/** Han characters that typed lists use for the symbol ㄧ. */
+const MEDIAL_I_LOOKALIKE = /[一丨]/g;
 const NUMBERED_PINYIN_FIELD = /^[a-zü]+[1-5]( +[a-zü]+[1-5])*$/i;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([,.'’\s]\d{3})+(?=[.,]\d\d?$|$)/;
 const NUMBER = /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i;
@@ -23,7 +25,7 @@ export function isReadingField(field = '') {
 export function parseImportedReading(reading, hanzi) {
   return NUMBERED_PINYIN_FIELD.test(reading)
     ? parseNumberedPinyin(reading)
-    : parseWordReading(reading, hanzi);
+    : parseWordReading(reading.replace(MEDIAL_I_LOOKALIKE, 'ㄧ'), hanzi);
 }
 
 /** Reads a count as spreadsheets write it: 1200, 1,200, 1200.0 or 1.2E+03. Returns NaN otherwise. */

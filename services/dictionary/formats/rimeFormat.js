@@ -1,7 +1,13 @@
+import {
+  detectDelimiter,
+  isBlankRow,
+  isComment,
+  splitFields,
+} from './delimitedText.js';
 import {parseCount} from './fields.js';
 
-const EXPORT_HEADER = '# Rime user dictionary export';
-const SNAPSHOT_HEADER = '# Rime user dictionary';
+const EXPORT_HEADER = /^"?# Rime user dictionary export/i;
+const SNAPSHOT_HEADER = /^"?# Rime user dictionary/i;
 const DEFAULT_COLUMNS = ['text', 'code', 'weight'];
 const SNAPSHOT_COLUMNS = ['code', 'text', 'weight'];
 const YAML_SEARCH_LINE_COUNT = 1000;
@@ -28,16 +34,18 @@ function describeYamlFile(lines) {
       yaml.match(COLUMNS_DECLARATION)?.[0].match(COLUMN_NAME) ??
       DEFAULT_COLUMNS,
     firstRowIndex: endIndex + 1,
+    delimiter: '\t',
   };
 }
 
 function describeFile(lines) {
-  // EXPORT_HEADER starts with SNAPSHOT_HEADER.
-  if (lines[0].startsWith(EXPORT_HEADER)) {
-    return {columns: DEFAULT_COLUMNS, firstRowIndex: 1};
+  const delimiter = detectDelimiter(lines);
+  // SNAPSHOT_HEADER matches an export too.
+  if (EXPORT_HEADER.test(lines[0])) {
+    return {columns: DEFAULT_COLUMNS, firstRowIndex: 1, delimiter};
   }
-  if (lines[0].startsWith(SNAPSHOT_HEADER)) {
-    return {columns: SNAPSHOT_COLUMNS, firstRowIndex: 1};
+  if (SNAPSHOT_HEADER.test(lines[0])) {
+    return {columns: SNAPSHOT_COLUMNS, firstRowIndex: 1, delimiter};
   }
   return describeYamlFile(lines);
 }
@@ -51,16 +59,16 @@ export function createRimeReader(lines) {
   let areCommentsEnabled = true;
 
   return function readLine(line, index) {
-    if (index < file.firstRowIndex || line.trim() === '') {
+    if (index < file.firstRowIndex || isBlankRow(line)) {
       return null;
     }
-    if (areCommentsEnabled && line.startsWith('#')) {
+    if (areCommentsEnabled && isComment(line)) {
       areCommentsEnabled = line !== '# no comment';
       return null;
     }
-    const fields = line.split('\t');
+    const fields = splitFields(line, file.delimiter);
     const [hanzi, reading, weight] = DEFAULT_COLUMNS.map(
-      column => fields[file.columns.indexOf(column)]?.trim() ?? '',
+      column => fields[file.columns.indexOf(column)] ?? '',
     );
     const count = parseCount(weight.replace(COMMIT_COUNT, '$1'));
     if (count < 0) {

@@ -1,11 +1,10 @@
+import {isBlankRow, isComment} from './delimitedText.js';
 import {parseHeader, readTableRow} from './tableRow.js';
 
 const HEADER_SEARCH_LINE_COUNT = 30;
 /** Bounds the time that the row patterns take on one line. */
 const MAX_LINE_LENGTH = 1000;
 
-const BLANK_ROW = /^[\s,;|"]*$/;
-const COMMENT = /^\s*"?#/;
 /** KeyKey's first line, and Excel's delimiter hint. */
 const PRODUCT_HEADER = /^"?(MJSR version|sep=)/;
 /** vChewing's first line is written in mathematical monospace letters. */
@@ -17,6 +16,29 @@ const NON_WORD_SECTION_START =
   /^(<database>|#[ =]*(bigrams|corrections)[ =]*$)/;
 const NON_WORD_SECTION_END = /<\/database>|^#[ =]*unigrams/;
 
+const MAX_ROW_LINE_COUNT = 20;
+const UNCLOSED_QUOTED_FIELD = /(^|[\t,;])"([^"]|"")*$/;
+const QUOTED_FIELD_END = /^([^"]|"")*"([\t,;]|$)/;
+
+function hasUnpairedQuote(text) {
+  return text.includes('"') && text.split('"').length % 2 === 0;
+}
+
+/** Returns the lines of the row at `index`: more than one if a quoted field holds line breaks. */
+function getRowLines(lines, index) {
+  const line = lines[index];
+  if (!hasUnpairedQuote(line) || !UNCLOSED_QUOTED_FIELD.test(line)) {
+    return [line];
+  }
+  const nextLines = lines.slice(index + 1, index + MAX_ROW_LINE_COUNT);
+  const lastIndex = nextLines.findIndex(hasUnpairedQuote);
+  return QUOTED_FIELD_END.test(
+    nextLines[lastIndex]?.slice(0, MAX_LINE_LENGTH) ?? '',
+  )
+    ? [line, ...nextLines.slice(0, lastIndex + 1)]
+    : [line];
+}
+
 /**
  * The reader of our own format, of spreadsheets, and of the exports of
  * McBopomofo, vChewing, Chewing, Microsoft Bopomofo and KeyKey.
@@ -26,13 +48,12 @@ export function createTableReader(lines) {
     .slice(0, HEADER_SEARCH_LINE_COUNT)
     .findIndex(
       line =>
-        line.length <= MAX_LINE_LENGTH &&
-        !COMMENT.test(line) &&
-        parseHeader(line),
+        line.length <= MAX_LINE_LENGTH && !isComment(line) && parseHeader(line),
     );
   const isVChewing = VCHEWING_MARKER.test(lines[0]);
   const isChewing = CHEWING_MARKER.test(lines[0]);
   let header = null;
+  let nextRowIndex = 0;
   let isInNonWordSection = false;
 
   function isIgnored(line) {
@@ -41,21 +62,25 @@ export function createTableReader(lines) {
       return true;
     }
     return (
-      BLANK_ROW.test(line) ||
-      COMMENT.test(line) ||
+      isBlankRow(line) ||
+      isComment(line) ||
       PRODUCT_HEADER.test(line) ||
       (isVChewing && line.startsWith(' '))
     );
   }
 
   return function readLine(line, index) {
-    if (isIgnored(line)) {
+    if (index < nextRowIndex || isIgnored(line)) {
       return null;
     }
-    if (line.length > MAX_LINE_LENGTH) {
+    const rowLines =
+      line.length > MAX_LINE_LENGTH ? [line] : getRowLines(lines, index);
+    const text = rowLines.join(' ');
+    nextRowIndex = index + rowLines.length;
+    if (text.length > MAX_LINE_LENGTH) {
       return {skipReason: 'lineTooLong'};
     }
-    const row = readTableRow(line, header);
+    const row = readTableRow(text, header);
     if (row) {
       return isChewing ? {...row, isForeign: true} : row;
     }

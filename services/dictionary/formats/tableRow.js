@@ -11,6 +11,8 @@ const COLUMN_NAMES = {
 
 const TRAILING_COUNT = /\s(-?[\d.]+)$/;
 const TRAILING_READING = /\s([ㄅ-ㄩ˙][ㄅ-ㄩˉˊˇˋ˙\s-]*)$/;
+/** Keeps the start of a damaged reading from being taken for part of the word. */
+const SEVERAL_FIELDS = /[,;|].|[\s，].*[ㄅ-ㄩ]/;
 
 /** Returns the first non-null `readFields(fields)` among the delimiters in `line`. */
 function tryDelimiters(line, delimiters, readFields) {
@@ -93,7 +95,7 @@ function readUnnamedFields(allFields) {
 function readSpacedLine(line) {
   const [wordAndReading, trailingCount] = line.trim().split(TRAILING_COUNT);
   const [prefix, reading] = wordAndReading.split(TRAILING_READING);
-  if (reading === undefined) {
+  if (reading === undefined || SEVERAL_FIELDS.test(prefix.trim())) {
     return null;
   }
   // Chewing never joins syllables with hyphens.

@@ -20,9 +20,9 @@ describe('the list', () => {
   test('shows each word with its Zhuyin, source and frequency', async () => {
     await renderDictionary([{...POMELO, freq: 42}]);
 
-    expect(screen.getByRole('button', {name: /文旦/})).toHaveTextContent(
-      '文旦ㄨㄣˊ ㄉㄢˋManual42×',
-    );
+    expect(
+      screen.getByLabelText('文旦, ㄨㄣˊ ㄉㄢˋ, Manual, 42×'),
+    ).toBeOnTheScreen();
   });
 
   test('shows only the words that match the search', async () => {
@@ -40,6 +40,16 @@ describe('the list', () => {
     searchFor('柚');
 
     expect(await screen.findByText('No matching words')).toBeOnTheScreen();
+  });
+
+  test('starts a new word from a search without matches', async () => {
+    await renderDictionary([POMELO]);
+    searchFor('麻豆');
+    await screen.findByText('No matching words');
+
+    await pressButton('Add a word');
+
+    expect(await screen.findByDisplayValue(MADOU.zhuyin)).toBeOnTheScreen();
   });
 
   test('loads more matches at the end of the list', async () => {
@@ -107,7 +117,9 @@ describe('the form', () => {
     await screen.findByDisplayValue('ㄧㄣˊ ㄏㄤˊ');
     await pressButton('Save');
 
-    expect(await screen.findByText('ㄧㄣˊ ㄏㄤˊ')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^銀行, ㄧㄣˊ ㄏㄤˊ/),
+    ).toBeOnTheScreen();
   });
 
   test('keeps a typed reading when the word changes', async () => {
@@ -117,7 +129,9 @@ describe('the form', () => {
     changeField('Word', '曾經');
     await pressButton('Save');
 
-    expect(await screen.findByText('ㄗㄥ ㄐㄧㄥ')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^曾經, ㄗㄥ ㄐㄧㄥ/),
+    ).toBeOnTheScreen();
   });
 
   test.each([
@@ -125,7 +139,7 @@ describe('the form', () => {
     ['Word', '一二三四五六七八九十一', 'A word has at most 10 characters'],
     ['Zhuyin', '', 'The Zhuyin is missing'],
     ['Zhuyin', 'wendan', 'The Zhuyin does not form valid syllables'],
-    ['Frequency', '1.5', 'The frequency must be 1 to 999,999'],
+    ['Frequency', '1.5', 'Enter 1 to 999,999'],
   ])('refuses %s %j with "%s"', async (label, text, message) => {
     await renderDictionary([POMELO]);
     fireEvent.press(screen.getByText('文旦'));

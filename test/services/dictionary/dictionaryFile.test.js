@@ -20,6 +20,8 @@ describe('a file as people save it', () => {
     ['semicolons and a delimiter hint', 'sep=;\n文旦;ㄨㄣˊ ㄉㄢˋ;1200,0'],
     ['quotes', '"文旦", "ㄨㄣˊ ㄉㄢˋ", "1,200"'],
     ['stray spaces', ' 文旦 \t ㄨㄣˊ  ㄉㄢˋ\u00a0\t 1200 '],
+    ['a line break in a reading', '文旦,"ㄨㄣˊ\nㄉㄢˋ",1200'],
+    ['line breaks in a note', '文旦,ㄨㄣˊ ㄉㄢˋ,1200,"a\n""b""\nc"'],
     ['spaces for tabs', '文旦 ㄨㄣˊ ㄉㄢˋ 1200'],
     ['unseparated syllables', '文旦\tㄨㄣˊㄉㄢˋ\t1200'],
     ['empty columns', ',文旦,,ㄨㄣˊ ㄉㄢˋ,1200,,'],
@@ -46,6 +48,12 @@ describe('a file as people save it', () => {
     ]);
   });
 
+  test('reads the Han character 一 in a reading as ㄧ', async () => {
+    const {getWords} = await importLines(['白柚\tㄅㄞˊ 一ㄡˋ']);
+
+    expect(getWords('zhuyin')).toEqual([{zhuyin: 'ㄅㄞˊ ㄧㄡˋ'}]);
+  });
+
   test('counts the length of a word in code points', async () => {
     const {addedCount} = await importLines([`${'𠮷'.repeat(10)}\tㄐㄧˊ`]);
 
@@ -54,6 +62,8 @@ describe('a file as people save it', () => {
 
   test.each([
     ['文旦', 'noReadingFound'],
+    ['文旦,?ㄨㄣˊ ㄉㄢˋ', 'noReadingFound'],
+    ['文旦,"unclosed', 'noReadingFound'],
     ['文旦\twendan', 'noReadingFound'],
     ['文旦\tㄨㄣˊˊ', 'invalidReading'],
     ['\tㄨㄣˊ ㄉㄢˋ', 'missingWord'],
@@ -74,6 +84,14 @@ describe('a file as people save it', () => {
 
 describe('the export of another input method', () => {
   test.each([
+    [
+      'Gboard saved by a spreadsheet',
+      ['"# Gboard Dictionary version:1",,', ',"文旦","zh-TW"'],
+    ],
+    [
+      'a Rime snapshot saved by a spreadsheet',
+      ['# Rime user dictionary;;', 'wen2 dan4 ;文旦;c=3'],
+    ],
     ['McBopomofo', ['# 我的詞', '文旦 ㄨㄣˊ-ㄉㄢˋ']],
     ['vChewing', ['# 𝙵𝙾𝚁𝙼𝙰𝚃', ' 麻豆 ㄇㄚˊ-ㄉㄡˋ', '文旦 ㄨㄣˊ-ㄉㄢˋ -3.5']],
     [
