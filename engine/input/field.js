@@ -40,13 +40,19 @@ const ENTER_ACTION_BY_ID = {
   7: 'previous',
 };
 
+/** React Native sends its `url` and `visible-password` variations with no class. */
+function getInputClass(inputType) {
+  return inputType & TYPE_MASK_CLASS || TYPE_CLASS_TEXT;
+}
+
 function getKind(inputType) {
   if (inputType === TYPE_NULL) {
     return 'none';
   }
+  const inputClass = getInputClass(inputType);
   return (
-    KIND_BY_VARIATION[inputType & (TYPE_MASK_CLASS | TYPE_MASK_VARIATION)] ??
-    KIND_BY_CLASS[inputType & TYPE_MASK_CLASS] ??
+    KIND_BY_VARIATION[inputClass | (inputType & TYPE_MASK_VARIATION)] ??
+    KIND_BY_CLASS[inputClass] ??
     'text'
   );
 }
@@ -63,7 +69,7 @@ function getKind(inputType) {
  */
 export function describeField(editor) {
   const {inputType = TYPE_NULL, imeOptions = 0, isOwnApp} = editor ?? {};
-  const inputClass = inputType & TYPE_MASK_CLASS;
+  const inputClass = getInputClass(inputType);
   const kind = getKind(inputType);
   const isPassword = kind === 'password';
   const isNumeric = inputClass in KIND_BY_CLASS;

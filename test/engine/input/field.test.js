@@ -20,6 +20,16 @@ test.each([
   expect(describeField({inputType, imeOptions: 0}).kind).toBe(expectedKind);
 });
 
+test.each([
+  ['url', 0x10, 'url'],
+  ['visible-password', 0x90, 'password'],
+])(
+  "gives React Native's keyboardType %s, inputType %i without a class, the kind %s",
+  (_keyboardType, inputType, expectedKind) => {
+    expect(describeField({inputType, imeOptions: 0}).kind).toBe(expectedKind);
+  },
+);
+
 test('gives a missing editor the kind none', () => {
   expect(describeField(null).kind).toBe('none');
 });
