@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import useKeyboardEvent from '../hooks/useKeyboardEvent.js';
 import useTheme from '../hooks/useTheme.js';
 import AppText from './AppText.js';
@@ -17,9 +17,9 @@ const TABS = {
 export default function TabBar({state, navigation, insets}) {
   const {t} = useTranslation();
   const colors = useTheme();
-  const [isKeyboardVisible, setIsKeyboardVisible] = useState(
-    Keyboard.isVisible(),
-  );
+  // Not Keyboard.isVisible(): the runtime outlives the Activity, and that value
+  // stays true if an earlier Activity ended while the keyboard was shown.
+  const [isKeyboardVisible, setIsKeyboardVisible] = useState(false);
   useKeyboardEvent('keyboardDidShow', () => setIsKeyboardVisible(true));
   useKeyboardEvent('keyboardDidHide', () => setIsKeyboardVisible(false));
 

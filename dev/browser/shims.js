@@ -66,7 +66,6 @@ function preventClickAfterDrag() {
 }
 
 function installKeyboardEvents(imeStore) {
-  Keyboard.isVisible = () => imeStore.getState().isWindowShown;
   Keyboard.addListener = (eventName, listener) => ({
     remove: imeStore.subscribe(({isWindowShown}, previousState) => {
       const currentEventName = isWindowShown

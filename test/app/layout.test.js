@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {renderApp} from '../support/renderApp.js';
 
 test('an unknown route offers the way Home', async () => {
@@ -32,4 +33,33 @@ test('a notice is left for the keyboard while another app is in front', async ()
   act(() => services.notices.show('saveFailed'));
 
   expect(services.notices.store.getState().codes).toEqual(['saveFailed']);
+});
+
+describe('the tab bar', () => {
+  function emitKeyboardEvent(eventName) {
+    const endCoordinates = {screenX: 0, screenY: 500, width: 360, height: 88};
+    return act(async () =>
+      DeviceEventEmitter.emit(eventName, {endCoordinates}),
+    );
+  }
+
+  afterEach(() => emitKeyboardEvent('keyboardDidHide'));
+
+  test('is hidden while the keyboard is shown', async () => {
+    await renderApp('/');
+
+    await emitKeyboardEvent('keyboardDidShow');
+
+    expect(screen.queryByRole('tab', {name: 'Settings'})).toBeNull();
+  });
+
+  test('is shown after an earlier Activity ended with the keyboard shown', async () => {
+    await renderApp('/');
+    await emitKeyboardEvent('keyboardDidShow');
+    screen.unmount();
+
+    await renderApp('/');
+
+    expect(screen.getByRole('tab', {name: 'Settings'})).toBeVisible();
+  });
 });
