@@ -35,7 +35,7 @@ export const INITIAL_INPUT_STATE = {
   cursor: {start: -1, end: -1, pendingReportCount: 0, lastEventTime: 0},
 
   modifiers: INITIAL_MODIFIERS,
-  /** `{key, eventTime, command}` of the last hardware key that is not a modifier. */
+  /** `{key, eventTime, command}` of the last key that is not a modifier. */
   lastPress: null,
   /** `{key, eventTime}` of the last hardware key-up. */
   lastRelease: null,

@@ -135,3 +135,10 @@ export function getModifierStatus({heldKeys, latches}, name) {
     ? 'held'
     : (latches[name] ?? 'off');
 }
+
+/** On Clicks, Alt with the key that serves as Sym types 0. */
+export function actsAsModifier(modifiers, {key, altCharacter}) {
+  const isAltLayerKey =
+    altCharacter !== '' && getModifierStatus(modifiers, 'Alt') !== 'off';
+  return getModifierName(key) !== undefined && !isAltLayerKey;
+}

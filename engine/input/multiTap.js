@@ -5,7 +5,7 @@ export function createKeyRun(keySymbols) {
   return {symbol: keySymbols[0], keySymbols, pressCount: 1};
 }
 
-/** A tap is `{layoutKey, eventTime}`. `previousTap` is null after any other edit. */
+/** A tap is `{layoutKey, eventTime}`. `previousTap` is null after any other key. */
 export function isMultiTap(previousTap, {layoutKey, eventTime}, multiTapMs) {
   return (
     layoutKey.symbols.length > 1 &&
@@ -13,6 +13,14 @@ export function isMultiTap(previousTap, {layoutKey, eventTime}, multiTapMs) {
     // Soft and hardware keys may be stamped by different clocks.
     Math.abs(eventTime - previousTap.eventTime) <= multiTapMs
   );
+}
+
+/** Makes the next press of the last key append a symbol instead of cycling one. */
+export function endMultiTap(state) {
+  const {composition} = state;
+  return composition?.lastTap
+    ? {...state, composition: {...composition, lastTap: null}}
+    : state;
 }
 
 /** Replaces the last run's symbol with the other symbol of its key. */

@@ -2,6 +2,7 @@
 // A host's input method cannot undo a symbol, because a new initial replaces the
 // previous one. So a two-symbol key is held back until its press count is final.
 
+import {isMultiTap} from '../../engine/input/multiTap.js';
 import {findSymbolKey, getLayout} from '../../engine/zhuyin/layouts.js';
 import {isToneMark} from '../../engine/zhuyin/symbols.js';
 
@@ -47,11 +48,7 @@ function continueRun(state, eventTime) {
 /** Returns the next `state` and the `symbols` that the press made final. */
 export function translateKeyPress(state, press, multiTapMs) {
   const {layoutKey, eventTime, isLongPress} = press;
-  const isMultiTap =
-    !isLongPress &&
-    state.run?.layoutKey === layoutKey &&
-    eventTime - state.run.eventTime <= multiTapMs;
-  if (isMultiTap) {
+  if (!isLongPress && isMultiTap(state.run, press, multiTapMs)) {
     return continueRun(state, eventTime);
   }
 

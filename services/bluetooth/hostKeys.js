@@ -4,9 +4,10 @@
 import {createKeystroke} from '../../engine/input/keys/keystroke.js';
 import {
   CURSOR_DIRECTIONS,
-  findShortcutAction,
+  findKeystrokeAction,
 } from '../../engine/input/keys/shortcuts.js';
 import {
+  actsAsModifier,
   consumeModifiers,
   cycleLatch,
   getModifierName,
@@ -29,14 +30,15 @@ function createHostKey(key, modifierNames) {
 function resolveHostKey(keystroke, profile) {
   const {key, character, altCharacter, hasAlt, hasShift, heldNames} = keystroke;
   const modifierNames = hasShift ? [...heldNames, 'Shift'] : heldNames;
-  const action = keystroke.bindings
-    .map(binding => findShortcutAction(profile, binding))
-    .find(Boolean);
+  const action = findKeystrokeAction(profile, keystroke);
   if (action in CURSOR_DIRECTIONS) {
     return createHostKey(CURSOR_DIRECTIONS[action], hasShift ? ['Shift'] : []);
   }
   if (action in CTRL_KEY_BY_ACTION) {
     return createHostKey(CTRL_KEY_BY_ACTION[action], ['Ctrl']);
+  }
+  if (action === 'calculator') {
+    return createHostKey('=', []);
   }
   // The phone's Alt selects the printed symbol. The host's Alt is on the screen.
   if (hasAlt && altCharacter) {
@@ -62,20 +64,24 @@ function releaseKey(modifiers, keyEvent) {
 }
 
 /**
- * `keyEvent` is the result of `normalizeKeyEvent`. Returns the next `modifiers`,
- * and a `hostKey` or null. A character key also has its `positionalKey`.
+ * `keyEvent` is the result of `normalizeKeyEvent`, with `hasBounced`. Returns the
+ * next `modifiers`, and a `hostKey` or null. A character key also has its
+ * `positionalKey`.
  */
 export function reduceHostKey(modifiers, keyEvent, profile) {
   if (keyEvent.action === 'up') {
     return {modifiers: releaseKey(modifiers, keyEvent), hostKey: null};
   }
-  if (getModifierName(keyEvent.key)) {
+  if (actsAsModifier(modifiers, keyEvent)) {
     return {
       modifiers: keyEvent.isRepeat
         ? modifiers
-        : pressModifier(modifiers, keyEvent),
+        : pressModifier(modifiers, keyEvent, !keyEvent.hasBounced),
       hostKey: null,
     };
+  }
+  if (keyEvent.hasBounced) {
+    return {modifiers, hostKey: null};
   }
   const currentModifiers = releaseStaleModifiers(modifiers, keyEvent);
   return {

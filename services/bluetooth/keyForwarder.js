@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {isBounce} from '../../engine/input/debounce.js';
 import {normalizeKeyEvent} from '../../engine/input/devices/normalizeKey.js';
 import {resolveProfile} from '../../engine/input/devices/profiles.js';
 import {getHardwareLayoutId} from '../../engine/input/keys/zhuyinKeys.js';
@@ -30,6 +31,7 @@ export function createKeyForwarder({bt, settings, buildInfo}) {
   const store = createStore(() => INITIAL_STATE);
   let translation = INITIAL_TRANSLATION;
   let multiTapTimer = null;
+  let lastRelease = null;
 
   function showKey(key, status) {
     store.setState({lastKey: {key, status}});
@@ -132,9 +134,17 @@ export function createKeyForwarder({bt, settings, buildInfo}) {
       inputDevice: event.device,
     });
     const keyEvent = normalizeKeyEvent(event, profile);
+    const hasBounced = isBounce(
+      lastRelease,
+      keyEvent,
+      currentSettings.debounceMs,
+    );
+    if (keyEvent.action === 'up') {
+      lastRelease = keyEvent;
+    }
     const {modifiers, hostKey} = reduceHostKey(
       store.getState().hardwareModifiers,
-      keyEvent,
+      {...keyEvent, hasBounced},
       profile,
     );
     store.setState({hardwareModifiers: modifiers});

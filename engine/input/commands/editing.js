@@ -12,12 +12,7 @@ import {
 } from './calculation.js';
 import {runAfterCommit} from './commit.js';
 import {setKeyRuns} from './composition.js';
-import {
-  clearCursorContext,
-  commitText,
-  deleteHostCharacter,
-  performMenuAction,
-} from './host.js';
+import {clearCursorContext, commitText, performMenuAction} from './host.js';
 
 function insertCharacter(state, character) {
   if (state.language === 'english') {
@@ -42,14 +37,14 @@ export function typeCharacter(state, {character}, context) {
   );
 }
 
-export function deleteBackward(state, command, context) {
+export function deleteFromBox(state, command, context) {
   if (state.composition) {
     const keyRuns = state.composition.keyRuns.slice(0, -1);
     return createTransition(setKeyRuns(state, keyRuns, context));
   }
   return state.calculation
     ? deleteFromExpression(state)
-    : deleteHostCharacter(state);
+    : createTransition(state);
 }
 
 export function clearBox(state) {

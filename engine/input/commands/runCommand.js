@@ -1,16 +1,18 @@
+import {endMultiTap} from '../multiTap.js';
 import {createTransition} from '../transition.js';
 import {commitCalculation} from './calculation.js';
 import {commitBareSymbols, withBoxCommitted} from './commit.js';
 import {turnPage} from './composition.js';
 import {
   clearBox,
-  deleteBackward,
+  deleteFromBox,
   insertLineBreak,
   pasteClip,
   sendMessage,
   typeCharacter,
 } from './editing.js';
 import {
+  deleteHostCharacter,
   forwardKey,
   performEnterAction,
   performMenuAction,
@@ -39,7 +41,7 @@ const COMMAND_REDUCERS = {
 
   typeZhuyin,
   typeCharacter,
-  deleteBackward,
+  deleteFromBox,
   clearBox,
   commitBareSymbols,
   commitCalculation,
@@ -62,6 +64,7 @@ const COMMAND_REDUCERS = {
   cyclePanelBlock,
   movePanelFocus,
 
+  deleteHostCharacter,
   forwardKey,
   performEnterAction,
   performMenuAction,
@@ -74,5 +77,6 @@ const COMMAND_REDUCERS = {
 
 /** A command is `{type, ...parameters}`: what a key or a tap asks for. */
 export function runCommand(state, command, context) {
-  return COMMAND_REDUCERS[command.type](state, command, context);
+  const nextState = command.type === 'typeZhuyin' ? state : endMultiTap(state);
+  return COMMAND_REDUCERS[command.type](nextState, command, context);
 }

@@ -16,10 +16,13 @@ export function selectCandidate(state, {slotIndex}, context) {
     : createTransition(state);
 }
 
-/** Commits candidate 1, unless `spaceAsFirstTone` finds a syllable to mark. */
+/**
+ * Commits candidate 1, unless `spaceAsFirstTone` finds a syllable to mark.
+ * After a page turn the user is choosing, so no tone is marked.
+ */
 export function selectWithSpace(state, command, context) {
   const toneTransition =
-    context.settings.spaceAsFirstTone && state.composition
+    context.settings.spaceAsFirstTone && state.composition?.pageIndex === 0
       ? markFirstTone(state, context)
       : null;
   return toneTransition ?? selectCandidate(state, {slotIndex: 0}, context);

@@ -1,22 +1,10 @@
+import {getModifierName} from '../modifiers.js';
 import {createBinding} from './bindings.js';
-
-const MODIFIER_KEYS = [
-  'Sym',
-  'Shift',
-  'RightShift',
-  'Alt',
-  'Fn',
-  'Ctrl',
-  'Meta',
-];
 
 export const INITIAL_BINDING_CAPTURE = {heldModifiers: [], isLoneTap: false};
 
 function createChord(heldModifiers, key) {
-  const modifiers = heldModifiers.map(modifier =>
-    modifier === 'RightShift' ? 'Shift' : modifier,
-  );
-  return createBinding(modifiers.join('+'), key);
+  return createBinding(heldModifiers.map(getModifierName).join('+'), key);
 }
 
 /**
@@ -36,7 +24,7 @@ export function reduceBindingCapture(state, {key, action, isRepeat}) {
       binding: isTap ? key : null,
     };
   }
-  if (MODIFIER_KEYS.includes(key)) {
+  if (getModifierName(key)) {
     return {
       state: {
         heldModifiers: [...otherModifiers, key],

@@ -1,6 +1,6 @@
-// Space and Enter, as the hardware and soft keyboards share them.
+// Space, Enter and Backspace, as the hardware and soft keyboards share them.
 
-import {hasSelectionKeys} from '../inputState.js';
+import {getMode, hasSelectionKeys} from '../inputState.js';
 
 export function resolveSpace(state, settings) {
   const isAfterBareEqualsSign = state.calculation?.expression === '';
@@ -15,4 +15,11 @@ export function resolveEnter({composition, calculation}) {
     return {type: 'commitBareSymbols'};
   }
   return calculation ? {type: 'commitCalculation'} : null;
+}
+
+/** A held key repeats its first command, so emptying the box deletes no committed text. */
+export function resolveBackspace(state) {
+  return getMode(state) === 'idle'
+    ? {type: 'deleteHostCharacter'}
+    : {type: 'deleteFromBox'};
 }

@@ -1,47 +1,23 @@
 // Turns hardware key-downs and key-ups into commands: debounce, auto-repeat and modifier taps.
 
 import {runCommand} from '../commands/runCommand.js';
+import {isBounce} from '../debounce.js';
 import {getMode} from '../inputState.js';
 import {
-  consumeModifiers,
+  actsAsModifier,
   cycleLatch,
   getModifierName,
-  getModifierStatus,
   pressModifier,
   releaseModifier,
   releaseStaleModifiers,
 } from '../modifiers.js';
+import {endMultiTap} from '../multiTap.js';
 import {createTransition} from '../transition.js';
 import {resolveNumericKey} from './characterKeys.js';
 import {resolveBindings, resolveKeystroke} from './keyCommands.js';
+import {repeatKeyPress, runKeyPress} from './keyPress.js';
 import {createKeystroke} from './keystroke.js';
 import {resolvePanelKey, resolvePanelTap} from './panelKeys.js';
-
-/** A held key repeats only these. It never multi-taps, selects, toggles or sends again. */
-const REPEATABLE_COMMAND_TYPES = new Set([
-  'typeCharacter',
-  'deleteBackward',
-  'turnPage',
-  'movePanelFocus',
-  'sendHostKey',
-  'forwardKey',
-  'commitAndForwardKey',
-]);
-
-function isBounce({lastRelease}, {key, eventTime}, {debounceMs}) {
-  return (
-    debounceMs > 0 &&
-    lastRelease?.key === key &&
-    eventTime - lastRelease.eventTime < debounceMs
-  );
-}
-
-/** On Clicks, Alt with the key that serves as Sym types 0. */
-function actsAsModifier({modifiers}, {key, altCharacter}) {
-  const isAltLayerKey =
-    altCharacter !== '' && getModifierStatus(modifiers, 'Alt') !== 'off';
-  return getModifierName(key) !== undefined && !isAltLayerKey;
-}
 
 function tapModifier(state, keyEvent, context) {
   const {key, eventTime} = keyEvent;
@@ -76,15 +52,6 @@ function releaseKey(state, keyEvent, context) {
     : createTransition(nextState);
 }
 
-/** Repeats the command of the first press, whatever the key would mean by now. */
-function repeatKey(state, {key}, context) {
-  const {lastPress} = state;
-  return lastPress?.key === key &&
-    REPEATABLE_COMMAND_TYPES.has(lastPress.command.type)
-    ? runCommand(state, lastPress.command, context)
-    : createTransition(state);
-}
-
 /** A key that means nothing in the open panel closes it and acts as usual. */
 function pressKey(state, keyEvent, context) {
   const modifiers = releaseStaleModifiers(state.modifiers, keyEvent);
@@ -92,13 +59,12 @@ function pressKey(state, keyEvent, context) {
   const panelCommand =
     state.panel && resolvePanelKey(state.panel, keystroke, context);
   const command = panelCommand ?? resolveKeystroke(state, keystroke, context);
-  const nextState = {
-    ...state,
-    panel: panelCommand ? state.panel : null,
-    modifiers: consumeModifiers(modifiers),
-    lastPress: {key: keyEvent.key, eventTime: keyEvent.eventTime, command},
-  };
-  return runCommand(nextState, command, context);
+  const panel = panelCommand ? state.panel : null;
+  return runKeyPress(
+    {...state, modifiers, panel},
+    {...keyEvent, command},
+    context,
+  );
 }
 
 /** `keyEvent` is the result of `normalizeKeyEvent`. */
@@ -107,13 +73,14 @@ export function reduceHardwareKey(state, keyEvent, context) {
     return releaseKey(state, keyEvent, context);
   }
   if (keyEvent.isRepeat) {
-    return repeatKey(state, keyEvent, context);
+    return repeatKeyPress(state, keyEvent, context);
   }
-  const hasBounced = isBounce(state, keyEvent, context.settings);
-  if (actsAsModifier(state, keyEvent)) {
+  const {debounceMs} = context.settings;
+  const hasBounced = isBounce(state.lastRelease, keyEvent, debounceMs);
+  if (actsAsModifier(state.modifiers, keyEvent)) {
     // A modifier that bounced is still down, but it is not a second tap.
     const modifiers = pressModifier(state.modifiers, keyEvent, !hasBounced);
-    return createTransition({...state, modifiers});
+    return createTransition({...endMultiTap(state), modifiers});
   }
   return hasBounced
     ? createTransition(state)

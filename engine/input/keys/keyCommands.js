@@ -3,8 +3,8 @@
 import {getMode} from '../inputState.js';
 import {resolveCharacterKey} from './characterKeys.js';
 import {isCursorKey, resolveCursorKey} from './cursorKeys.js';
-import {resolveEnter, resolveSpace} from './editingKeys.js';
-import {resolveSelectionKey} from './selectionKeys.js';
+import {resolveBackspace, resolveEnter, resolveSpace} from './editingKeys.js';
+import {isSelectionChord, resolveSelectionKey} from './selectionKeys.js';
 import {resolveShortcut} from './shortcuts.js';
 
 const FORWARD_KEY = {type: 'forwardKey'};
@@ -36,7 +36,7 @@ function resolveNamedKey(state, {key, hasShift, heldNames}, {settings}) {
     case 'Enter':
       return resolveEnter(state) ?? FORWARD_KEY;
     case 'Backspace':
-      return {type: 'deleteBackward'};
+      return resolveBackspace(state);
     case 'Escape':
       return getMode(state) === 'idle' && state.predictions.length === 0
         ? FORWARD_KEY
@@ -61,6 +61,9 @@ export function resolveKeystroke(state, keystroke, context) {
   }
   if (keystroke.isHostShortcut) {
     return FORWARD_KEY;
+  }
+  if (isSelectionChord(keystroke, context.profile)) {
+    return {type: 'ignoreKey'};
   }
   // With Fn, the host may find a character for a key that has none here.
   const fallbackCommand = keystroke.heldNames.includes('Fn')

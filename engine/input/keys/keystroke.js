@@ -1,3 +1,4 @@
+import {createBinding} from '../devices/bindings.js';
 import {getHeldNames} from '../modifiers.js';
 
 /**
@@ -20,7 +21,7 @@ export function createKeystroke(keyEvent, modifiers) {
   // A locked Alt makes no chord, so Enter still submits a typed number.
   const chordNames =
     latches.Alt === 'oneShot' ? [...heldNames, 'Alt'] : heldNames;
-  const bindings = chordNames.map(name => `${name}+${key}`);
+  const bindings = chordNames.map(name => createBinding(name, key));
   // Alt+0 types a digit although 0 is a selection key.
   const isLayerCharacter = hasAlt
     ? altCharacter || character

@@ -1,7 +1,7 @@
 // Hardware keys while a panel is open.
 
 import {getBlockStartIndex, getHintKeys} from '../panelGrid.js';
-import {CURSOR_DIRECTIONS, findShortcutAction} from './shortcuts.js';
+import {CURSOR_DIRECTIONS, findKeystrokeAction} from './shortcuts.js';
 
 const KEY_COMMANDS = {
   Backspace: {type: 'closePanel'},
@@ -25,11 +25,12 @@ export function resolvePanelTap(panel, modifierName) {
 }
 
 /** Returns null for a key that has no meaning in `panel`. */
-export function resolvePanelKey(panel, keystroke, {profile}) {
-  const {key, bindings, hasShift, hasAlt, isHostShortcut} = keystroke;
-  const action = bindings
-    .map(binding => findShortcutAction(profile, binding))
-    .find(Boolean);
+export function resolvePanelKey(panel, keystroke, {profile, settings}) {
+  const {key, hasShift, hasAlt, isHostShortcut} = keystroke;
+  const action = findKeystrokeAction(profile, keystroke);
+  if (action === 'toggleScript' && settings.symDelShortcut) {
+    return {type: 'toggleScript'};
+  }
   if (action) {
     return KEY_COMMANDS[CURSOR_DIRECTIONS[action]] ?? null;
   }

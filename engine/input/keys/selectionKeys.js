@@ -1,3 +1,4 @@
+import {createBinding} from '../devices/bindings.js';
 import {hasSelectionKeys} from '../inputState.js';
 import {resolveSpace} from './editingKeys.js';
 import {getHardwareLayoutId, isZhuyinKey} from './zhuyinKeys.js';
@@ -28,4 +29,12 @@ export function resolveSelectionKey(state, binding, context) {
     return resolveSpace(state, context.settings);
   }
   return slotIndex === -1 ? null : {type: 'selectCandidate', slotIndex};
+}
+
+/** True for Sym+H and the like, which type nothing even when the bar is empty. */
+export function isSelectionChord({key, heldNames}, {predictionBindings}) {
+  return (
+    heldNames.includes('Sym') &&
+    predictionBindings.includes(createBinding('Sym', key))
+  );
 }

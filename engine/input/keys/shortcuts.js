@@ -22,10 +22,17 @@ const ACTION_COMMANDS = {
   send: {type: 'sendMessage'},
 };
 
-export function findShortcutAction({shortcutBindings}, binding) {
+function findShortcutAction({shortcutBindings}, binding) {
   return Object.keys(shortcutBindings).find(
     action => shortcutBindings[action] === binding,
   );
+}
+
+/** Returns the shortcut action of the first of the keystroke's bindings that has one. */
+export function findKeystrokeAction(profile, {bindings}) {
+  return bindings
+    .map(binding => findShortcutAction(profile, binding))
+    .find(Boolean);
 }
 
 /** True when the Shift that is down has just typed a character, as in a fast "I am". */

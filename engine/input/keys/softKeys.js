@@ -1,10 +1,10 @@
 // Turns soft key presses into the commands that hardware keys use.
 
-import {runCommand} from '../commands/runCommand.js';
 import {KEY_CODES} from '../devices/keyCodes.js';
-import {consumeModifiers, cycleLatch} from '../modifiers.js';
+import {cycleLatch} from '../modifiers.js';
 import {createTransition} from '../transition.js';
-import {resolveEnter, resolveSpace} from './editingKeys.js';
+import {resolveBackspace, resolveEnter, resolveSpace} from './editingKeys.js';
+import {repeatKeyPress, runKeyPress} from './keyPress.js';
 import {resolveZhuyinKey} from './zhuyinKeys.js';
 
 function resolveShiftEnter({shiftEnterSend}) {
@@ -30,7 +30,7 @@ function resolveSoftKey(state, softKey, settings) {
   const isShiftChord = state.modifiers.latches.Shift === 'oneShot';
   switch (softKey.key) {
     case 'Backspace':
-      return {type: 'deleteBackward'};
+      return resolveBackspace(state);
     case 'Space':
       return isShiftChord && !state.field.isDirect
         ? {type: 'toggleLanguage'}
@@ -44,26 +44,22 @@ function resolveSoftKey(state, softKey, settings) {
   }
 }
 
-function runSoftCommand(state, command, context) {
-  const modifiers = consumeModifiers(state.modifiers);
-  return runCommand({...state, modifiers}, command, context);
-}
-
-/** `softKey` is `{key, eventTime, isLongPress, isRepeat}`. Only Backspace repeats. */
+/** `softKey` is `{key, eventTime, isLongPress, isRepeat}`. */
 export function reduceSoftKey(state, softKey, context) {
   const {key, eventTime, isRepeat} = softKey;
-  if (isRepeat && key !== 'Backspace') {
-    return createTransition(state);
+  if (isRepeat) {
+    return repeatKeyPress(state, softKey, context);
   }
   if (key === 'Shift') {
     const modifiers = cycleLatch(state.modifiers, 'Shift', eventTime);
     return createTransition({...state, modifiers});
   }
   const command = resolveSoftKey(state, softKey, context.settings);
-  return runSoftCommand(state, command, context);
+  return runKeyPress(state, {key, eventTime, command}, context);
 }
 
 /** Handles a key of the soft keyboard's number and symbol layers. */
-export function reduceSoftCharacter(state, {character}, context) {
-  return runSoftCommand(state, {type: 'typeCharacter', character}, context);
+export function reduceSoftCharacter(state, {character, eventTime}, context) {
+  const command = {type: 'typeCharacter', character};
+  return runKeyPress(state, {key: character, eventTime, command}, context);
 }

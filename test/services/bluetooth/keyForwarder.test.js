@@ -42,6 +42,8 @@ describe('hardware keys', () => {
     ['titan-2', 'Sym+a Sym+w', '[Left][Up]'],
     ['titan-2', 'Shift+Sym+d', '[Shift+Right]'],
     ['titan-2', 'Sym+c Sym+v', '[Ctrl+c][Ctrl+v]'],
+    ['titan-2', 'Sym+e', '='],
+    ['clicks', 'Alt+w Alt+Sym', '10'],
   ])('on %s, %s reaches the host as %s', async (deviceId, keys, expected) => {
     const keyboard = await connectKeyboard({deviceId});
 
@@ -56,6 +58,14 @@ describe('hardware keys', () => {
     await keyboard.holdKey('Backspace', 2);
 
     expect(await keyboard.readReceivedText()).toBe('[Backspace]'.repeat(3));
+  });
+
+  test('reach the host once when they bounce', async () => {
+    const keyboard = await connectKeyboard({debounceMs: 40});
+
+    await keyboard.pressKeys('h wait:10 h i');
+
+    expect(await keyboard.readReceivedText()).toBe('hi');
   });
 
   test('typed in another app do not reach the host', async () => {

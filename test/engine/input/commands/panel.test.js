@@ -146,6 +146,15 @@ describe('candidate grid', () => {
     expect(keyboard.getHostText()).toBe(text);
   });
 
+  test('Sym+Del redraws the open grid in Simplified', async () => {
+    const keyboard = await createTestKeyboard();
+
+    await keyboard.pressKeys('t j Sym+s Sym+Backspace');
+
+    const {items} = keyboard.getView().panel;
+    expect(items.map(({text}) => text)).toContain('猪');
+  });
+
   test('Backspace closes the grid and keeps the composition', async () => {
     const keyboard = await createTestKeyboard();
 

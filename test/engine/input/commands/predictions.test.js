@@ -72,6 +72,18 @@ test.each([
   },
 );
 
+test.each(['Sym+Space', 'Sym+h', 'Sym+l'])(
+  '%s types nothing when there are no predictions',
+  async key => {
+    const keyboard = await createTestKeyboard();
+
+    await keyboard.pressKeys(key);
+
+    expect(keyboard.getPhoneticText()).toBe('');
+    expect(keyboard.getHostText()).toBe('');
+  },
+);
+
 test('a tapped prediction is recorded as a bigram', async () => {
   const keyboard = await createPredictingKeyboard();
   const [, next] = keyboard.getCandidates();

@@ -8,6 +8,9 @@ test.each([
   ['w j w', 'ㄉㄨㄉ'],
   ['c c', 'ㄏㄏ'],
   ['w j Backspace w', 'ㄉㄉ'],
+  ['w Sym+Backspace w', 'ㄉㄉ'],
+  ['w Sym+s Backspace w', 'ㄉㄉ'],
+  ['w Shift w', 'ㄉㄉ'],
   ['s w w Backspace', 'ㄋ'],
   ['s u Escape', ''],
 ])('the keys "%s" leave "%s" in the box', async (keys, expectedSymbols) => {
@@ -79,6 +82,7 @@ describe('with spaceAsFirstTone', () => {
     ['a first tone', 't j Space'],
     ['a tone mark', 't j d d'],
     ['an abbreviation', 'f d'],
+    ['a page turn', 't j Sym+d'],
   ])('Space after %s commits candidate 1', async (description, keys) => {
     const keyboard = await createTestKeyboard({spaceAsFirstTone: true});
     await keyboard.pressKeys(keys);

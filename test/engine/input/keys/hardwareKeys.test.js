@@ -160,11 +160,21 @@ describe('auto-repeat', () => {
     expect(keyboard.getSymbols()).toEqual(['ㄉ']);
   });
 
-  test('a held Backspace empties the box and continues in the host', async () => {
+  test('a held Backspace empties the box and deletes no committed text', async () => {
     const keyboard = await createTestKeyboard();
     await keyboard.pressKeys('1 2 3 s u');
 
     await keyboard.holdKey('Backspace', 3);
+
+    expect(keyboard.getSymbols()).toEqual([]);
+    expect(keyboard.getHostText()).toBe('123');
+  });
+
+  test('a Backspace held on an empty box keeps deleting in the host', async () => {
+    const keyboard = await createTestKeyboard();
+    await keyboard.pressKeys('1 2 3 4');
+
+    await keyboard.holdKey('Backspace', 2);
 
     expect(keyboard.getHostText()).toBe('1');
   });

@@ -28,6 +28,19 @@ test('a long press gives the second symbol, and the next tap starts a new one', 
   expect(keyboard.getSymbols()).toEqual(['ㄊ', 'ㄉ']);
 });
 
+test('a held Backspace that empties the box deletes no committed text', async () => {
+  const keyboard = await createTestKeyboard();
+  await keyboard.pressSoftKeys('s u c l Space a Backspace');
+
+  await keyboard.controller.pressSoftKey({
+    key: 'Backspace',
+    eventTime: keyboard.advanceClock(50),
+    isRepeat: true,
+  });
+
+  expect(keyboard.getHostText()).toBe('你好');
+});
+
 test('the four-row layout applies to soft keys on a phone without a digit row', async () => {
   const keyboard = await createTestKeyboard({
     softLayoutId: 'dachen',
