@@ -1,31 +1,32 @@
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {CARD_RADIUS} from '../assets/constants/dimensions.js';
 import useTheme from '../hooks/useTheme.js';
-import AppButton from './AppButton.js';
+import SwipeDeleteButton from './SwipeDeleteButton.js';
 
 /**
  * A rounded row that reveals Delete when swiped left. TalkBack and hardware
  * keys cannot swipe, so the caller also offers deletion in the row's sheet.
  */
 export default function SwipeToDeleteRow({onDelete, children}) {
-  const {t} = useTranslation();
   const colors = useTheme();
+  const swipeOffset = useSharedValue(0);
+  // The content stays in place, so that the user sees what Delete removes.
+  const contentStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: -swipeOffset.get()}],
+  }));
 
-  function renderDeleteButton() {
+  function renderDeleteButton(_, translation) {
     return (
-      <View aria-hidden>
-        <AppButton
-          testID="swipeDeleteButton"
-          variant="danger"
-          icon="delete"
-          label={t('delete')}
-          tabIndex={-1}
-          onPress={() => onDelete()}
-          style={styles.deleteButton}
-        />
-      </View>
+      <SwipeDeleteButton
+        translation={translation}
+        swipeOffset={swipeOffset}
+        onPress={() => onDelete()}
+      />
     );
   }
 
@@ -34,13 +35,16 @@ export default function SwipeToDeleteRow({onDelete, children}) {
       overshootRight={false}
       renderRightActions={renderDeleteButton}
       containerStyle={styles.row}
-      childrenContainerStyle={{backgroundColor: colors.surface}}>
-      {children}
+      childrenContainerStyle={[
+        styles.cover,
+        {backgroundColor: colors.surface},
+      ]}>
+      <Animated.View style={contentStyle}>{children}</Animated.View>
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {borderRadius: CARD_RADIUS},
-  deleteButton: {borderRadius: 0, flex: 1, paddingHorizontal: 18},
+  cover: {overflow: 'hidden'},
 });
