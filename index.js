@@ -26,5 +26,10 @@ function Main() {
   return <App startup={startup} platform={platform} />;
 }
 
+// React Native wraps each root in a `flex: 1` view. A debug build fills that view
+// with an overlay, which would make the keyboard's window as tall as the screen.
+AppRegistry.setRootViewStyleProvider(({initialProps}) => ({
+  flex: initialProps.isKeyboard ? 0 : 1,
+}));
 AppRegistry.registerComponent('BopomeloKeyboard', () => Keyboard);
 registerRootComponent(Main);

@@ -6,6 +6,7 @@ import {createKeyEvent} from '../dev/fakes/createKeyEvent.js';
 import {createNodePlatform} from '../dev/fakes/createNodePlatform.js';
 import {createTextEditor} from '../dev/fakes/ime/createTextEditor.js';
 import {getProfile} from '../engine/input/devices/profiles.js';
+import {findNames, readKotlinClass} from './modules/ime/sourceFiles.js';
 
 const APP_ONLY_MODULES = [
   'expo-router',
@@ -18,6 +19,7 @@ const APP_ONLY_MODULES = [
 const evaluatedModules = [];
 const componentProviders = {};
 let modulesEvaluatedAtStartup;
+let getRootViewStyle;
 let platform;
 
 beforeAll(async () => {
@@ -55,6 +57,11 @@ beforeAll(async () => {
     .mockImplementation((name, provider) => {
       componentProviders[name] = provider;
     });
+  jest
+    .spyOn(AppRegistry, 'setRootViewStyleProvider')
+    .mockImplementation(provider => {
+      getRootViewStyle = provider;
+    });
 
   require('../index.js');
   modulesEvaluatedAtStartup = [...evaluatedModules];
@@ -87,4 +94,19 @@ test('the registered app opens the setup wizard', async () => {
   renderRegisteredComponent('main');
 
   expect(await screen.findByText('Step 3 of 3')).toBeOnTheScreen();
+});
+
+test("the keyboard surface's initial props select a root view that does not grow", () => {
+  const [propName] = findNames(
+    readKotlinClass('app.bopomelo.ime.KeyboardSurface'),
+    /putBoolean\("(\w+)", true\)/g,
+  );
+
+  expect(getRootViewStyle({initialProps: {[propName]: true}})).toEqual({
+    flex: 0,
+  });
+});
+
+test("the app's root view fills its window", () => {
+  expect(getRootViewStyle({initialProps: {}})).toEqual({flex: 1});
 });
