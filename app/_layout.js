@@ -2,8 +2,9 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {Stack} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
 import {useEffect} from 'react';
-import {Appearance, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {Appearance, KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {RootSiblingParent} from 'react-native-root-siblings';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import useNoticeToasts from '../hooks/useNoticeToasts.js';
 import useSystemStatusRefresh from '../hooks/useSystemStatusRefresh.js';
 import useTheme from '../hooks/useTheme.js';
@@ -25,12 +26,13 @@ export default function RootLayout() {
   }, [theme]);
 
   // An edge-to-edge window is not resized for the keyboard, so the root pads itself.
+  // Insets are measured inside that padding, which already covers the navigation bar.
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.fill, backgroundStyle]}>
       <StatusBar style={colors.isDark ? 'light' : 'dark'} />
-      <View style={styles.fill}>
+      <SafeAreaProvider>
         <RootSiblingParent>
           <BottomSheetModalProvider>
             <Stack
@@ -42,7 +44,7 @@ export default function RootLayout() {
             />
           </BottomSheetModalProvider>
         </RootSiblingParent>
-      </View>
+      </SafeAreaProvider>
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {DeviceEventEmitter} from 'react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {DeviceEventEmitter, KeyboardAvoidingView} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {renderApp} from '../support/renderApp.js';
 
 test('an unknown route offers the way Home', async () => {
@@ -33,6 +34,15 @@ test('a notice is left for the keyboard while another app is in front', async ()
   act(() => services.notices.show('saveFailed'));
 
   expect(services.notices.store.getState().codes).toEqual(['saveFailed']);
+});
+
+test('screens take their insets from the area above the keyboard', async () => {
+  await renderApp('/');
+
+  const paddedView = screen.UNSAFE_getByType(KeyboardAvoidingView);
+  const provider = within(paddedView).UNSAFE_getByType(SafeAreaProvider);
+
+  expect(within(provider).getByText('Ready to type')).toBeVisible();
 });
 
 describe('the tab bar', () => {
