@@ -4,6 +4,7 @@ import useTheme from '../hooks/useTheme.js';
 import AppButton from './AppButton.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
+import LiveRegion from './LiveRegion.js';
 
 /** An inline note or error, with an optional action. */
 export default function Banner({
@@ -16,8 +17,7 @@ export default function Banner({
   const colors = useTheme();
 
   return (
-    <View
-      aria-live="polite"
+    <LiveRegion
       style={[
         styles.banner,
         {backgroundColor: isError ? colors.dangerTint : colors.accentTint},
@@ -40,7 +40,7 @@ export default function Banner({
           style={styles.action}
         />
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

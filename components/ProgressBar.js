@@ -8,6 +8,7 @@ export default function ProgressBar({progress, style}) {
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-valuemin={0}
       aria-valuemax={100}

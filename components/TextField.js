@@ -4,6 +4,7 @@ import {CARD_RADIUS} from '../assets/constants/dimensions.js';
 import useTheme from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import AppTextInput from './AppTextInput.js';
+import LiveRegion from './LiveRegion.js';
 
 /** A labelled input with its `error`, or else its `hint`, below. */
 export default function TextField({
@@ -53,12 +54,13 @@ export default function TextField({
         {...inputProps}
       />
       {Boolean(error || hint) && (
-        <AppText
-          variant="caption"
-          color={error ? 'dangerText' : 'secondaryText'}
-          aria-live="polite">
-          {error || hint}
-        </AppText>
+        <LiveRegion>
+          <AppText
+            variant="caption"
+            color={error ? 'dangerText' : 'secondaryText'}>
+            {error || hint}
+          </AppText>
+        </LiveRegion>
       )}
     </View>
   );

@@ -1,11 +1,12 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {CARD_RADIUS, SCREEN_PADDING} from '../assets/constants/dimensions.js';
 import useTheme from '../hooks/useTheme.js';
 import {ADD_BUTTON_CLEARANCE} from './AddButton.js';
 import AppButton from './AppButton.js';
 import AppText from './AppText.js';
+import LiveRegion from './LiveRegion.js';
 
 const UNDO_TIMEOUT_MS = 8000;
 
@@ -21,14 +22,12 @@ export default function UndoBar({message, onUndo, onTimeout}) {
   }, []);
 
   return (
-    <View
-      aria-live="polite"
-      style={[styles.bar, {backgroundColor: colors.key}]}>
+    <LiveRegion style={[styles.bar, {backgroundColor: colors.key}]}>
       <AppText variant="label" numberOfLines={2} style={styles.message}>
         {message}
       </AppText>
       <AppButton variant="text" label={t('undo')} onPress={() => onUndo()} />
-    </View>
+    </LiveRegion>
   );
 }
 

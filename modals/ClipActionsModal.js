@@ -62,9 +62,8 @@ export default function ClipActionsModal({
         ))}
       </Card>
       {entry.pinned && favourites.length > 1 && (
-        <Card>
+        <Card aria-live="polite">
           <ListRow
-            aria-live="polite"
             title={t('actions.position', {
               position: index + 1,
               entryCount: favourites.length,

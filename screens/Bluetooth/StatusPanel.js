@@ -10,6 +10,7 @@ import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Icon from '../../components/Icon.js';
 import IconCircle from '../../components/IconCircle.js';
+import LiveRegion from '../../components/LiveRegion.js';
 import useTheme from '../../hooks/useTheme.js';
 
 // In a shorter window, the picture shrinks so that the action stays in view.
@@ -52,14 +53,14 @@ export default function StatusPanel({
         </View>
         <IconCircle icon={deviceIcon} size={iconSize} variant="neutral" />
       </View>
-      <View aria-live="polite" style={styles.texts}>
+      <LiveRegion style={styles.texts}>
         <AppText variant="heading" isCentered>
           {title}
         </AppText>
         <AppText variant="label" color="secondaryText" isCentered>
           {message}
         </AppText>
-      </View>
+      </LiveRegion>
       {onAction && (
         <AppButton
           variant={isBusy ? 'secondary' : 'primary'}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import IconCircle from '../../components/IconCircle.js';
+import LiveRegion from '../../components/LiveRegion.js';
 
 const ICON_BY_DIRECTION = {
   up: 'arrow-upward',
@@ -42,7 +43,7 @@ export default function SwipeResult({result}) {
   const {icon, variant, title, message} = describeResult(result, t);
 
   return (
-    <View style={styles.result} aria-live="polite">
+    <LiveRegion style={styles.result}>
       <IconCircle icon={icon} variant={variant} size={48} />
       <View>
         <AppText variant="heading" isCentered>
@@ -52,7 +53,7 @@ export default function SwipeResult({result}) {
           {message}
         </AppText>
       </View>
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
+import LiveRegion from '../../components/LiveRegion.js';
 import SymbolTile from './SymbolTile.js';
 
 export default function DrillCard({drill, matchedCount, wrongText, isCompact}) {
@@ -38,13 +39,11 @@ export default function DrillCard({drill, matchedCount, wrongText, isCompact}) {
         </View>
       </View>
       {Boolean(wrongText) && (
-        <AppText
-          variant="caption"
-          color="dangerText"
-          isCentered
-          aria-live="polite">
-          {t('wrongText', {text: wrongText})}
-        </AppText>
+        <LiveRegion>
+          <AppText variant="caption" color="dangerText" isCentered>
+            {t('wrongText', {text: wrongText})}
+          </AppText>
+        </LiveRegion>
       )}
     </Card>
   );

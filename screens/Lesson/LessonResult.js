@@ -6,6 +6,7 @@ import AppText from '../../components/AppText.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import IconCircle from '../../components/IconCircle.js';
+import LiveRegion from '../../components/LiveRegion.js';
 
 export default function LessonResult({result, nextLesson, onRestart}) {
   const {t} = useTranslation('tutorial');
@@ -18,9 +19,9 @@ export default function LessonResult({result, nextLesson, onRestart}) {
     <View style={styles.container}>
       <View style={styles.heading}>
         <IconCircle icon="emoji-events" variant="solid" size={64} />
-        <AppText variant="title" aria-live="polite">
-          {t('result.title')}
-        </AppText>
+        <LiveRegion>
+          <AppText variant="title">{t('result.title')}</AppText>
+        </LiveRegion>
       </View>
       <View style={styles.statistics}>
         {Object.entries(statistics).map(([id, value]) => (

@@ -5,6 +5,7 @@ import {PILL_RADIUS} from '../../assets/constants/dimensions.js';
 import AppTextInput from '../../components/AppTextInput.js';
 import Banner from '../../components/Banner.js';
 import IconButton from '../../components/IconButton.js';
+import LiveRegion from '../../components/LiveRegion.js';
 import Section from '../../components/Section.js';
 import useImeProblem from '../../hooks/useImeProblem.js';
 import useTheme from '../../hooks/useTheme.js';
@@ -43,20 +44,20 @@ export default function PracticeChat({sendLabel}) {
       {imeProblem && <Banner icon="keyboard" {...imeProblem} />}
       <ScrollView
         ref={listRef}
-        aria-live="polite"
         nestedScrollEnabled
         keyboardShouldPersistTaps="always"
         onContentSizeChange={() => listRef.current?.scrollToEnd()}
-        style={styles.list}
-        contentContainerStyle={styles.messages}>
-        <ChatBubble
-          text={t(getGreetingKey({isShiftEnterOn, hasHardwareKeyboard}), {
-            keys: sendLabel,
-          })}
-        />
-        {messages.map((text, index) => (
-          <ChatBubble key={index} text={text} isOutgoing />
-        ))}
+        style={styles.list}>
+        <LiveRegion style={styles.messages}>
+          <ChatBubble
+            text={t(getGreetingKey({isShiftEnterOn, hasHardwareKeyboard}), {
+              keys: sendLabel,
+            })}
+          />
+          {messages.map((text, index) => (
+            <ChatBubble key={index} text={text} isOutgoing />
+          ))}
+        </LiveRegion>
       </ScrollView>
       <View style={styles.composer}>
         <AppTextInput

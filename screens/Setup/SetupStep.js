@@ -5,6 +5,7 @@ import {SCREEN_PADDING} from '../../assets/constants/dimensions.js';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Icon from '../../components/Icon.js';
+import LiveRegion from '../../components/LiveRegion.js';
 import ChatIllustration from './ChatIllustration.js';
 import KeyboardListIllustration from './KeyboardListIllustration.js';
 
@@ -49,7 +50,7 @@ export default function SetupStep({stepIndex}) {
   return (
     <Animated.View entering={FadeInRight} style={styles.step}>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.heading} aria-live="polite">
+        <LiveRegion style={styles.heading}>
           <AppText variant="caption" color="secondaryText">
             {t('stepCounter', {
               stepNumber: stepIndex + 1,
@@ -62,7 +63,7 @@ export default function SetupStep({stepIndex}) {
           <AppText color="secondaryText" isCentered>
             {t(`${stepId}.description`)}
           </AppText>
-        </View>
+        </LiveRegion>
         {height >= MIN_ILLUSTRATED_HEIGHT && (
           <Card isPadded aria-hidden style={styles.illustration}>
             {illustration}
