@@ -99,12 +99,13 @@ export function createInputMethodService({store, clipboard, emitInputEvent}) {
       !store.getState().isWindowShown
     ) {
       store.setState({isWindowShown: true});
+      emitSession();
     }
     return isCaptured;
   }
 
   function dispatchMotion(motionEvent) {
-    if (getConnectedEditor()) {
+    if (store.getState().isWindowShown) {
       emitIfReady({...motionEvent, type: 'motion'});
     }
   }

@@ -194,3 +194,24 @@ describe('after a timeout with A and Enter unanswered', () => {
     expect(dispatchKey('c')).toBe(true);
   });
 });
+
+describe('a hidden keyboard', () => {
+  test('reports no touch on the keys', async () => {
+    const {getEvents, imeBridge, simulator} = await createTestBridge();
+    await imeBridge.hideKeyboard();
+
+    simulator.dispatchMotion({action: 'down', x: 0.5, y: 0.5, eventTime: 0});
+
+    expect(await getEvents('motion')).toEqual([]);
+  });
+
+  test('repeats the session event when a letter shows it', async () => {
+    const {dispatchKey, getEvents, imeBridge} = await createTestBridge();
+    const [session] = await getEvents('session');
+    await imeBridge.hideKeyboard();
+
+    dispatchKey('a');
+
+    expect(await getEvents('session')).toEqual([session, session]);
+  });
+});
