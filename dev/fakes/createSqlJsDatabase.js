@@ -8,9 +8,15 @@ export function createSqlJsDatabase(SQL, bytes) {
   function getAllSync(sql, parameters = []) {
     const statement = database.prepare(sql, parameters);
     try {
+      // getAsObject would decode the column names again for each row.
+      const columnNames = statement.getColumnNames();
       const rows = [];
       while (statement.step()) {
-        rows.push(statement.getAsObject());
+        const row = {};
+        statement.get().forEach((value, index) => {
+          row[columnNames[index]] = value;
+        });
+        rows.push(row);
       }
       return rows;
     } finally {

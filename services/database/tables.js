@@ -45,10 +45,9 @@ export function countRows(database, table) {
 export function insertRows(database, table, rows, resultColumns = []) {
   const {name, columns} = table;
   return database.getAllSync(
-    `INSERT INTO ${name} (${columns.join()})
+    `INSERT OR IGNORE INTO ${name} (${columns.join()})
      SELECT ${columns.map((_, index) => `value ->> ${index}`).join()}
-     FROM json_each(?) WHERE true
-     ON CONFLICT DO NOTHING
+     FROM json_each(?)
      ${resultColumns.length > 0 ? `RETURNING ${resultColumns.join()}` : ''}`,
     [JSON.stringify(rows.map(row => columns.map(column => row[column])))],
   );

@@ -3,11 +3,14 @@ import {isCorruptionError} from './sqliteErrors.js';
 import {runTransaction} from './transaction.js';
 
 // With WAL and NORMAL, a commit does not wait for fsync. secure_delete
-// overwrites the content of deleted words and clips.
+// overwrites deleted text where that costs no extra write.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;
-  PRAGMA secure_delete = ON;`;
+  PRAGMA secure_delete = FAST;`;
+
+/** For one process. Failing storage would otherwise corrupt one new file after another. */
+const MAX_QUARANTINE_COUNT = 2;
 
 function prepareConnection(connection) {
   try {
@@ -29,6 +32,7 @@ export async function openUserDatabase({userDatabaseFile, notices}) {
   const resetListeners = new Set();
   let connection;
   let isInMemory = false;
+  let quarantineCount = 0;
 
   function openInMemory() {
     connection = prepareConnection(userDatabaseFile.openInMemory());
@@ -39,6 +43,10 @@ export async function openUserDatabase({userDatabaseFile, notices}) {
   function replaceCorruptFile() {
     try {
       connection?.closeSync();
+      if (++quarantineCount > MAX_QUARANTINE_COUNT) {
+        openInMemory();
+        return;
+      }
       userDatabaseFile.quarantine();
       connection = prepareConnection(userDatabaseFile.open());
       notices.show('userDatabaseReset');

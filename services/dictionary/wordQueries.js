@@ -71,9 +71,14 @@ export function deleteWordRow(database, {hanzi, zhuyin}) {
 export function deleteUnusedWordRows(database, rows) {
   return database.getAllSync(
     `DELETE FROM UserWord
-     WHERE (id, freq) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))
+     WHERE (hanzi, zhuyin, freq) IN (
+       SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))
      ${RETURNING_WORD}`,
-    [JSON.stringify(rows.map(({id, freq}) => [id, freq]))],
+    [
+      JSON.stringify(
+        rows.map(({hanzi, zhuyin, freq}) => [hanzi, zhuyin, freq]),
+      ),
+    ],
   );
 }
 

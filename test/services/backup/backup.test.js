@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import {MAX_UNPACKED_BYTE_COUNT} from '../../../services/dictionary/limits.js';
 import {readBackup} from '../../../services/backup/readBackup.js';
+import {MAX_HISTORY_COUNT} from '../../../services/clipboard/limits.js';
 import {UserDataError} from '../../../services/dictionary/userDataError.js';
 import {COLOUR_KEYS} from '../../../services/settings/schema.js';
 import {
@@ -98,6 +99,32 @@ test('keeps this phone’s auto-tap and device settings, whatever the archive sa
     deviceId: 'titan-2',
     isSetupComplete: true,
   });
+});
+
+test('restores a full clipboard history and its favourites in order', async () => {
+  const source = await createUserData();
+  const target = await createUserData();
+  const {simulator} = source.platform.imeModule;
+  ['地址', '電話'].forEach(source.clipboard.addFavourite);
+  for (let index = 0; index <= MAX_HISTORY_COUNT; index++) {
+    simulator.copyText(`clip ${index}`);
+    await simulator.waitUntilIdle();
+  }
+
+  await target.restoreBackup(await source.exportBackup());
+
+  const {history, favourites} = target.clipboard.store.getState();
+  expect(history).toHaveLength(MAX_HISTORY_COUNT);
+  expect(history[0].text).toBe(`clip ${MAX_HISTORY_COUNT}`);
+  expect(favourites).toMatchObject([{text: '地址'}, {text: '電話'}]);
+});
+
+test('imports the userwords.tsv of a backup as a dictionary file', async () => {
+  const {importText, getWords} = await createUserData();
+
+  await importText(VERSION_1_ENTRIES['userwords.tsv']);
+
+  expect(getWords('hanzi, zhuyin, freq')).toEqual([{...POMELO, freq: 3}]);
 });
 
 test('restores more rows than one chunk holds', async () => {

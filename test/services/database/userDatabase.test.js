@@ -99,6 +99,17 @@ test('continues on a new file when a statement meets a damaged page', async () =
   expect(getNoticeCodes()).toEqual(['userDatabaseReset']);
 });
 
+test('uses memory when each new file is corrupt too', async () => {
+  const {database, simulator} = await openDatabase();
+
+  for (let attempt = 0; attempt < 3; attempt++) {
+    simulator.corruptFile();
+    expect(() => database.runSync(INSERT_BIGRAM)).toThrow('malformed');
+  }
+
+  expect(database.isPersistent()).toBe(false);
+});
+
 test('uses memory and quarantines nothing when the disk is full at first run', async () => {
   const userDatabaseFile = createFakeUserDatabaseFile({SQL});
   userDatabaseFile.simulator.fillDisk();
