@@ -1,22 +1,27 @@
 import {useLayoutEffect, useMemo} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {scheduleOnRN} from 'react-native-worklets';
 import useTouchController from './useTouchController.js';
 
 /**
  * React Native on Android sends every pointer to the view that the first one
  * hit, so a Pressable for each key would lose the second thumb. Gesture Handler
- * hit-tests each pointer, and delivers `runOnJS` touch events in order without
- * coalescing. The gesture never activates, so buttons inside it still work.
+ * hit-tests each pointer, and delivers touch events in order without coalescing.
+ * The gesture never activates, so buttons inside it still work.
+ *
+ * The events carry no time. Worklets stamp them on the UI thread, so that a
+ * stall of the JavaScript thread does not change the interval between two taps.
  */
-function createGesture(surface, touchController) {
+function createGesture(surface, onTouch) {
   const createListener = type => event => {
+    'worklet';
+    const time = performance.now();
     for (const {id, x, y} of event.changedTouches ?? []) {
-      touchController.dispatchEvent({type, surface, pointerId: id, x, y});
+      scheduleOnRN(onTouch, {type, surface, pointerId: id, x, y, time});
     }
   };
   return Gesture.Manual()
-    .runOnJS(true)
     .withTestId(`${surface}Surface`)
     .onTouchesDown(createListener('down'))
     .onTouchesMove(createListener('move'))
@@ -37,7 +42,7 @@ export default function TouchSurface({
 }) {
   const touchController = useTouchController();
   const gesture = useMemo(
-    () => createGesture(surface, touchController),
+    () => createGesture(surface, touchController.dispatchEvent),
     [surface, touchController],
   );
 

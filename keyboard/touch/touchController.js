@@ -94,12 +94,7 @@ export function createTouchController({inputController, imeBridge, settings}) {
   };
 
   function dispatchEvent(event) {
-    const time = performance.now();
-    const {state, effects} = reduceTouch(
-      trackerState,
-      {...event, time},
-      trackerContext,
-    );
+    const {state, effects} = reduceTouch(trackerState, event, trackerContext);
     if (state === trackerState) {
       return;
     }
@@ -110,8 +105,8 @@ export function createTouchController({inputController, imeBridge, settings}) {
     clearTimeout(holdTimeoutId);
     if (touch?.holdTime) {
       holdTimeoutId = setTimeout(
-        () => dispatchEvent({type: 'hold'}),
-        touch.holdTime - time,
+        () => dispatchEvent({type: 'hold', time: touch.holdTime}),
+        touch.holdTime - event.time,
       );
     }
     store.setState({

@@ -33,7 +33,8 @@ export async function renderKeyboard({
 } = {}) {
   jest.useRealTimers();
   const keyboard = await createTestKeyboard({language: 'en', ...options});
-  jest.useFakeTimers();
+  // The worklets mock delivers touch events as microtasks.
+  jest.useFakeTimers({doNotFake: ['queueMicrotask']});
 
   /** Runs `task`, and renders everything that it causes. */
   function runTask(task) {
