@@ -1,5 +1,6 @@
 // The rows of keys in each layer of the soft keyboard.
 
+import {toFullWidth} from '../../engine/input/punctuation.js';
 import {getLayout} from '../../engine/zhuyin/layouts.js';
 import {
   BACKSPACE_KEY,
@@ -26,7 +27,7 @@ const DIGITS = '1234567890';
 const CHARACTER_ROWS = {
   chinese: {
     numbers: [DIGITS, '@#$%&-+()/', '*=、:;!?'],
-    symbols: ['「」『』《》～…—‧', '"\'`_|^°{}\\', '~<>[]×÷'],
+    symbols: ['「」『』《》～…—‧', '"\'`_|^°{}\\', '~<>【】×÷'],
   },
   english: {
     numbers: [DIGITS, '@#$_&-+()/', '*"\':;!?'],
@@ -83,21 +84,26 @@ export const PANEL_KEY_ROWS = [
   ],
 ];
 
+/** Returns what the engine types for `character`, which is what its keycap shows. */
+function getCharacterLabel(character, language) {
+  return language === 'chinese' ? toFullWidth(character) : character;
+}
+
 function createBottomRow(leadingKeys, {language, field}) {
-  const isChinese = language === 'chinese';
-  const comma = isChinese ? ',' : (FIELD_CHARACTERS[field.kind] ?? ',');
+  const comma =
+    language === 'chinese' ? ',' : (FIELD_CHARACTERS[field.kind] ?? ',');
   return [
     ...leadingKeys,
     createCharacterKey(comma, {
       name: 'Comma',
-      label: isChinese ? '，' : comma,
+      label: getCharacterLabel(comma, language),
       hint: '!',
       variant: 'function',
     }),
     SPACE_KEY,
     createCharacterKey('.', {
       name: 'Period',
-      label: isChinese ? '。' : '.',
+      label: getCharacterLabel('.', language),
       hint: '?',
       variant: 'function',
     }),
@@ -141,7 +147,12 @@ function createLetterRows({language, softLayoutId}) {
 
 function createCharacterRows(layerId, language) {
   const [topRow, middleRow, bottomRow] = CHARACTER_ROWS[language][layerId].map(
-    row => [...row].map(character => createCharacterKey(character)),
+    row =>
+      [...row].map(character =>
+        createCharacterKey(character, {
+          label: getCharacterLabel(character, language),
+        }),
+      ),
   );
   const otherLayerKey = layerId === 'numbers' ? SYMBOLS_KEY : NUMBERS_KEY;
   return [topRow, middleRow, [otherLayerKey, ...bottomRow, BACKSPACE_KEY]];

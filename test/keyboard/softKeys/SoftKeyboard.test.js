@@ -91,6 +91,19 @@ describe('typing', () => {
     expect(keyboard.getHostText()).toBe('3');
   });
 
+  test.each(['(', ':', '?'])(
+    'shows on the %s key the full-width form that it types',
+    async name => {
+      const keyboard = await renderKeyboard();
+
+      await keyboard.tapKeys(`Numbers ${name}`);
+
+      expect(screen.getByTestId(`softKey-${name}`)).toHaveTextContent(
+        keyboard.getHostText(),
+      );
+    },
+  );
+
   test('types one symbol a key on four-row Dachen', async () => {
     const keyboard = await renderKeyboard({softLayoutId: 'dachen'});
 
