@@ -1,6 +1,8 @@
 // Every size of the input view, in dp. Android measures the view by its
 // content, so these depend on the width alone, never on the window's height.
 
+import {BLOCK_ROW_COUNT} from '../engine/input/panelGrid.js';
+
 /** The width that is assumed until the first layout event. */
 export const DEFAULT_WIDTH = 360;
 
@@ -12,13 +14,11 @@ export const PANEL_HEADER_HEIGHT = 42;
 export const PANEL_ROW_HEIGHT = 46;
 export const PANEL_LEGEND_HEIGHT = 24;
 export const PANEL_PADDING = 3;
-/** The engine gives key hints to this many rows at a time. */
-export const PANEL_ROW_COUNT = 3;
 
 const HARDWARE_PANEL_HEIGHT =
   PANEL_HEADER_HEIGHT +
   PANEL_PADDING +
-  PANEL_ROW_COUNT * PANEL_ROW_HEIGHT +
+  BLOCK_ROW_COUNT * PANEL_ROW_HEIGHT +
   PANEL_LEGEND_HEIGHT;
 
 export const MIN_LANDSCAPE_WIDTH = 600;

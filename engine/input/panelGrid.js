@@ -5,8 +5,10 @@ const HINT_ROWS = ['qwertyu', 'asdfghj', 'zxcvbnm'];
 const COLUMN_COUNTS = {symbols: 7, candidates: 5, clipboard: 2};
 const KAOMOJI_COLUMN_COUNT = 3;
 
+export const BLOCK_ROW_COUNT = HINT_ROWS.length;
+
 /** One block, so that every recent symbol has a key. */
-export const MAX_RECENT_SYMBOL_COUNT = HINT_ROWS.length * COLUMN_COUNTS.symbols;
+export const MAX_RECENT_SYMBOL_COUNT = BLOCK_ROW_COUNT * COLUMN_COUNTS.symbols;
 
 export function getColumnCount({type, tabs, tabIndex}) {
   return tabs[tabIndex].id === 'kaomoji'
@@ -24,7 +26,7 @@ export function getHintKeys(panel) {
 }
 
 export function getBlockSize(panel) {
-  return HINT_ROWS.length * getColumnCount(panel);
+  return BLOCK_ROW_COUNT * getColumnCount(panel);
 }
 
 export function getBlockStartIndex(panel) {

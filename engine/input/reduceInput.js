@@ -35,7 +35,8 @@ const EVENT_REDUCERS = {
  * `converter` is null when the lexicon is unavailable.
  *
  * Returns `{state, effects}`. An effect is an operation of the native protocol,
- * or one of recordCommit, forgetWord, updateSettings and sendMessage.
+ * or one of recordCommit, forgetWord, setClipPinned, deleteClipEntry,
+ * updateSettings and sendMessage.
  */
 export function reduceInput(state, event, context) {
   const reduceEvent = EVENT_REDUCERS[event.type] ?? runCommand;

@@ -16,6 +16,9 @@ export default function IdleMessage() {
     state => state.profile.shortcutBindings,
   );
 
+  if (hasKeyConsumer) {
+    return <BarCaption icon="keyboard" message={t('idle.keyConsumer')} />;
+  }
   if (field.isPassword) {
     return <BarCaption icon="lock-outline" message={t('idle.password')} />;
   }
@@ -25,7 +28,7 @@ export default function IdleMessage() {
   if (field.isPrivate) {
     return <BarCaption icon="visibility-off" message={t('idle.incognito')} />;
   }
-  if (!hasHardwareKeyboard || hasKeyConsumer || field.isDirect) {
+  if (!hasHardwareKeyboard || field.isDirect) {
     return (
       <BarCaption message={t('common:appName')}>
         <PomeloMark size={18} />
@@ -37,12 +40,7 @@ export default function IdleMessage() {
     {binding: shortcutBindings.toggleLanguage, label: t('idle.language')},
     {binding: shortcutBindings.clipboard, label: t('toolbar.clipboard')},
   ];
-  return (
-    <ShortcutHints
-      hints={hints.filter(({binding}) => binding)}
-      style={styles.hints}
-    />
-  );
+  return <ShortcutHints hints={hints} style={styles.hints} />;
 }
 
 const styles = StyleSheet.create({hints: {flex: 1}});

@@ -7,8 +7,6 @@ import PanelHeader from './PanelHeader.js';
 import PanelLegend from './PanelLegend.js';
 import TextCell from './TextCell.js';
 
-const ACTIONS_BY_KEY = {Space: 'select', Sym: 'more', Backspace: 'close'};
-
 export default function CandidatePanel({panel, width}) {
   const symbols = useInputState(state => state.symbols);
   const pinyin = useInputState(state => state.pinyin);
@@ -24,7 +22,7 @@ export default function CandidatePanel({panel, width}) {
         <ScriptToggle />
       </PanelHeader>
       <PanelGrid panel={panel} width={width} Cell={TextCell} />
-      <PanelLegend actionsByKey={ACTIONS_BY_KEY} />
+      <PanelLegend panel={panel} />
     </>
   );
 }

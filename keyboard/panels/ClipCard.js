@@ -10,7 +10,7 @@ import useTouchController from '../touch/useTouchController.js';
 import ClipActions from './ClipActions.js';
 
 /** A tap inserts the clip. Its corner button, or a long press, offers pin and delete. */
-function ClipCard({id, text, pinned, keyHint, index, isFocused}) {
+function ClipCard({text, pinned, keyHint, index, isFocused}) {
   const {t} = useTranslation('keyboard');
   const colors = useTheme();
   const {selectPanelItem} = useTouchController();
@@ -28,7 +28,7 @@ function ClipCard({id, text, pinned, keyHint, index, isFocused}) {
       ]}>
       {isMenuOpen ? (
         <ClipActions
-          id={id}
+          index={index}
           pinned={pinned}
           onClose={() => setIsMenuOpen(false)}
         />

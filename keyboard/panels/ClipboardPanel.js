@@ -5,6 +5,7 @@ import useInputState from '../../store/useInputState.js';
 import PillToggle from '../controls/PillToggle.js';
 import {PANEL_ROW_HEIGHT} from '../metrics.js';
 import KeyboardText from '../text/KeyboardText.js';
+import ClipboardError from './ClipboardError.js';
 import ClipCard from './ClipCard.js';
 import EmptyClipboard from './EmptyClipboard.js';
 import PanelGrid from './PanelGrid.js';
@@ -12,13 +13,12 @@ import PanelHeader from './PanelHeader.js';
 import PanelLegend from './PanelLegend.js';
 
 const TOUCH_ROW_HEIGHT = 66;
-const ACTIONS_BY_KEY = {Sym: 'nextTab', Space: 'more', Backspace: 'close'};
 
 export default function ClipboardPanel({panel, width}) {
   const {t} = useTranslation('keyboard');
   const {inputController} = useServices();
   const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
-  const {tabIds, tabIndex, items} = panel;
+  const {tabIds, tabIndex, items, errorCode} = panel;
 
   return (
     <>
@@ -46,7 +46,11 @@ export default function ClipboardPanel({panel, width}) {
           Cell={ClipCard}
         />
       )}
-      <PanelLegend actionsByKey={ACTIONS_BY_KEY} />
+      {errorCode ? (
+        <ClipboardError errorCode={errorCode} />
+      ) : (
+        <PanelLegend panel={panel} />
+      )}
     </>
   );
 }

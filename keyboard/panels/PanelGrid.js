@@ -1,10 +1,9 @@
 import {useEffect, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import useInputState from '../../store/useInputState.js';
+import {BLOCK_ROW_COUNT} from '../../engine/input/panelGrid.js';
 import {
   MIN_LANDSCAPE_WIDTH,
   PANEL_PADDING,
-  PANEL_ROW_COUNT,
   PANEL_ROW_HEIGHT,
 } from '../metrics.js';
 import ThemedArea from '../theme/ThemedArea.js';
@@ -22,18 +21,17 @@ export default function PanelGrid({
   rowHeight = PANEL_ROW_HEIGHT,
   Cell,
 }) {
-  const {items, focusedIndex} = panel;
-  const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
+  const {items, focusedIndex, hasKeyHints} = panel;
   // Key hints follow the engine's columns; without them, landscape fits twice as many.
-  const isDoubled = !hasHardwareKeyboard && width >= MIN_LANDSCAPE_WIDTH;
+  const isDoubled = !hasKeyHints && width >= MIN_LANDSCAPE_WIDTH;
   const columnCount = panel.columnCount * (isDoubled ? 2 : 1);
   const listRef = useRef(null);
   const cellSize = {
     width: (width - 2 * PANEL_PADDING) / columnCount,
     height: rowHeight,
   };
-  const blockIndex = Math.floor(focusedIndex / (columnCount * PANEL_ROW_COUNT));
-  const blockOffset = blockIndex * PANEL_ROW_COUNT * rowHeight;
+  const blockIndex = Math.floor(focusedIndex / (columnCount * BLOCK_ROW_COUNT));
+  const blockOffset = blockIndex * BLOCK_ROW_COUNT * rowHeight;
 
   useEffect(() => {
     listRef.current.scrollToOffset({offset: blockOffset, animated: false});
@@ -64,7 +62,7 @@ export default function PanelGrid({
               {...item}
               index={index}
               width={cellSize.width}
-              isFocused={hasHardwareKeyboard && index === focusedIndex}
+              isFocused={hasKeyHints && index === focusedIndex}
             />
           </View>
         )}

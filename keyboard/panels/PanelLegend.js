@@ -1,20 +1,30 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import useInputState from '../../store/useInputState.js';
 import ShortcutHints from '../controls/ShortcutHints.js';
 import {PANEL_LEGEND_HEIGHT} from '../metrics.js';
 
-/** With a hardware keyboard, lists `actionsByKey`: key name -> a key of the `legend` strings. */
-export default function PanelLegend({actionsByKey}) {
+/** Returns binding -> a key of the `legend` strings. */
+function getLegend({type, tabIds, tabIndex}) {
+  if (type === 'candidates') {
+    return {Space: 'select', Sym: 'more', Backspace: 'close'};
+  }
+  const clipLegend = type === 'clipboard' && {
+    p: tabIds[tabIndex] === 'favourites' ? 'unpin' : 'pin',
+    'Shift+Backspace': 'delete',
+  };
+  return {Sym: 'nextTab', Space: 'more', ...clipLegend, Backspace: 'close'};
+}
+
+/** Lists the hardware keys that operate `panel`. */
+export default function PanelLegend({panel}) {
   const {t} = useTranslation('keyboard');
-  const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
-  const hints = Object.entries(actionsByKey).map(([binding, action]) => ({
+  const hints = Object.entries(getLegend(panel)).map(([binding, action]) => ({
     binding,
     label: t(`legend.${action}`),
   }));
 
   return (
-    hasHardwareKeyboard && <ShortcutHints hints={hints} style={styles.legend} />
+    panel.hasKeyHints && <ShortcutHints hints={hints} style={styles.legend} />
   );
 }
 

@@ -8,7 +8,6 @@ import PanelLegend from './PanelLegend.js';
 import TextCell from './TextCell.js';
 
 const KEY_ROW_HEIGHT = 48;
-const ACTIONS_BY_KEY = {Sym: 'nextTab', Space: 'more', Backspace: 'close'};
 
 export default function SymbolPanel({panel, width}) {
   const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
@@ -25,7 +24,7 @@ export default function SymbolPanel({panel, width}) {
         width={width}
         Cell={TextCell}
       />
-      <PanelLegend actionsByKey={ACTIONS_BY_KEY} />
+      <PanelLegend panel={panel} />
       {!hasHardwareKeyboard && (
         <KeyGrid
           surface="panel"

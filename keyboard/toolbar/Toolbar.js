@@ -8,13 +8,17 @@ import LanguageButton from './LanguageButton.js';
 import ModifierBadges from './ModifierBadges.js';
 import ScriptToggle from './ScriptToggle.js';
 
-/** The top row of the strip while nothing is being composed. */
+/**
+ * The top row of the strip while nothing is being composed. While a screen
+ * consumes the keys, nothing is converted, so language and script are left out.
+ */
 export default function Toolbar() {
   const {t} = useTranslation('keyboard');
   const {inputController, imeBridge} = useServices();
   const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
   const isDeviceLocked = useInputState(state => state.isDeviceLocked);
   const isPassword = useInputState(state => state.field.isPassword);
+  const hasKeyConsumer = useInputState(state => state.hasKeyConsumer);
   const [isForced, setIsForced] = useSetting('softKeyboardForce');
 
   const keyboardButton = hasHardwareKeyboard
@@ -45,7 +49,7 @@ export default function Toolbar() {
     {
       name: 'calculator',
       icon: 'calculate',
-      disabled: isPassword,
+      disabled: isPassword || hasKeyConsumer,
       onPress: () => inputController.toggleCalculator(),
     },
     keyboardButton,
@@ -59,7 +63,7 @@ export default function Toolbar() {
 
   return (
     <>
-      <LanguageButton />
+      {!hasKeyConsumer && <LanguageButton />}
       {hasHardwareKeyboard && <ModifierBadges />}
       <View style={styles.buttons}>
         {buttons.map(({name, ...buttonProps}) => (
@@ -71,7 +75,7 @@ export default function Toolbar() {
           />
         ))}
       </View>
-      <ScriptToggle />
+      {!hasKeyConsumer && <ScriptToggle />}
     </>
   );
 }

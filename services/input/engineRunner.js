@@ -12,6 +12,7 @@ export function createEngineRunner({
   settings,
   notices,
   userDictionary,
+  clipboard,
   quickSend,
   getContext,
 }) {
@@ -26,6 +27,14 @@ export function createEngineRunner({
     forgetWord({word}) {
       userDictionary.forgetWord(word);
       applyEvent({type: 'refreshCandidates'});
+    },
+    setClipPinned({id, pinned}) {
+      const errorCode = clipboard.setPinned(id, pinned);
+      applyEvent({type: 'refreshClipboardPanel', errorCode});
+    },
+    deleteClipEntry({id}) {
+      const errorCode = clipboard.deleteEntry(id);
+      applyEvent({type: 'refreshClipboardPanel', errorCode});
     },
     // The change applies at once, so the next key does not wait for storage.
     updateSettings({changes}) {

@@ -165,5 +165,7 @@ export function createInputController(services) {
     selectPanelTab: tabIndex => enqueueCommand('selectPanelTab', {tabIndex}),
     selectPanelItem: itemIndex =>
       enqueueCommand('selectPanelItem', {itemIndex, keepsSymbolsOpen: true}),
+    toggleClipPin: itemIndex => enqueueCommand('toggleClipPin', {itemIndex}),
+    deleteClip: itemIndex => enqueueCommand('deleteClip', {itemIndex}),
   };
 }

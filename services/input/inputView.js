@@ -45,9 +45,9 @@ function describeHints(profile, isShown, isCalculating, layoutId) {
   );
 }
 
-function describePanel(panel, script, hasHardwareKeyboard) {
-  const {type, tabs, tabIndex, focusedIndex} = panel;
-  const hintKeys = hasHardwareKeyboard ? getHintKeys(panel) : [];
+function describePanel(panel, script, hasKeyHints) {
+  const {type, tabs, tabIndex, focusedIndex, errorCode} = panel;
+  const hintKeys = hasKeyHints ? getHintKeys(panel) : [];
   const blockStartIndex = getBlockStartIndex(panel);
   const items = getPanelItems(panel).map((item, itemIndex) => ({
     text: type === 'candidates' ? getOutputText(item, script) : item.text,
@@ -62,6 +62,8 @@ function describePanel(panel, script, hasHardwareKeyboard) {
     items,
     focusedIndex,
     columnCount: getColumnCount(panel),
+    hasKeyHints,
+    errorCode,
   };
 }
 
@@ -73,9 +75,10 @@ export function createViewSelector() {
   const selectModifiers = memoizeOne((shift, alt, sym) => ({shift, alt, sym}));
 
   return function selectView(state, context) {
-    const {settings, profile} = context;
+    const {settings, profile, hasKeyConsumer} = context;
     const {composition, calculation, panel, modifiers} = state;
     const {hasHardwareKeyboard} = state;
+    const hasKeyHints = hasHardwareKeyboard && !hasKeyConsumer;
     return {
       mode: getMode(state),
       language: state.language,
@@ -95,7 +98,7 @@ export function createViewSelector() {
       pageCount: composition ? getPageCount(composition) : 0,
       selectionHints: selectHints(
         profile,
-        hasHardwareKeyboard && hasSelectionKeys(state, settings),
+        hasKeyHints && hasSelectionKeys(state, settings),
         Boolean(calculation),
         getHardwareLayoutId(context),
       ),
@@ -104,12 +107,12 @@ export function createViewSelector() {
         getModifierStatus(modifiers, 'Alt'),
         getModifierStatus(modifiers, 'Sym'),
       ),
-      panel: panel && selectPanel(panel, settings.script, hasHardwareKeyboard),
+      panel: panel && selectPanel(panel, settings.script, hasKeyHints),
       field: state.field,
       profile,
       hasHardwareKeyboard,
       isDeviceLocked: state.isDeviceLocked,
-      hasKeyConsumer: context.hasKeyConsumer,
+      hasKeyConsumer,
     };
   };
 }

@@ -81,6 +81,8 @@ const touchAction = fc.oneof(
   defineAction('closePanel'),
   defineAction('selectPanelTab', smallIndex),
   defineAction('selectPanelItem', smallIndex),
+  defineAction('toggleClipPin', smallIndex),
+  defineAction('deleteClip', smallIndex),
 );
 
 export const userAction = fc.oneof(

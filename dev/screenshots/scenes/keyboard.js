@@ -22,6 +22,16 @@ async function addSampleClips({services, platform}) {
   await simulator.waitUntilIdle();
 }
 
+async function fillFavourites({services, platform}) {
+  const {simulator} = platform.imeModule;
+  let favouriteCount = 0;
+  while (services.clipboard.addFavourite(`常用 ${favouriteCount}`) === null) {
+    favouriteCount += 1;
+  }
+  simulator.copyText('取貨編號 4821');
+  await simulator.waitUntilIdle();
+}
+
 function createTypingAct(script) {
   return ({pressKeys}) => pressKeys(script);
 }
@@ -107,6 +117,11 @@ const PANEL_SCENES = [
     name: 'clipboard',
     prepare: addSampleClips,
     act: controls => pressToolbarButton(controls, 'clipboard'),
+  },
+  {
+    name: 'clipboard-pin-refused',
+    prepare: fillFavourites,
+    act: createTypingAct('Sym+b p'),
   },
   {
     name: 'clipboard-empty',

@@ -1,5 +1,6 @@
 // The symbols, clipboard and candidate grids. A panel is
-// `{type, tabs: [{id, items}], tabIndex, focusedIndex}`, and every item has `text`.
+// `{type, tabs: [{id, items}], tabIndex, focusedIndex, errorCode}`, and every
+// item has `text`.
 
 import {canLearn} from '../inputState.js';
 import {
@@ -37,7 +38,7 @@ function showPanel(state, type, tabs) {
   const tabIndex = state.field.startsInEnglish ? Math.max(asciiTabIndex, 0) : 0;
   return createTransition({
     ...state,
-    panel: {type, tabs, tabIndex, focusedIndex: 0},
+    panel: {type, tabs, tabIndex, focusedIndex: 0, errorCode: null},
   });
 }
 
@@ -74,17 +75,18 @@ export function closePanel(state) {
   return createTransition({...state, panel: null});
 }
 
-/** Applies `changes` to the open panel and clamps its focus. */
+/** Applies `changes` to the open panel, clears its old error and clamps its focus. */
 function updatePanel(state, changes) {
-  const panel = {...state.panel, ...changes};
+  const panel = {...state.panel, errorCode: null, ...changes};
   const lastIndex = getPanelItems(panel).length - 1;
   const focusedIndex = Math.max(0, Math.min(panel.focusedIndex, lastIndex));
   return createTransition({...state, panel: {...panel, focusedIndex}});
 }
 
-export function refreshClipboardPanel(state, event, context) {
+/** `errorCode` is why the clipboard refused a pin or a deletion. */
+export function refreshClipboardPanel(state, {errorCode = null}, context) {
   return state.panel?.type === 'clipboard'
-    ? updatePanel(state, {tabs: createClipboardTabs(context)})
+    ? updatePanel(state, {tabs: createClipboardTabs(context), errorCode})
     : createTransition(state);
 }
 

@@ -1,6 +1,7 @@
 import {endMultiTap} from '../multiTap.js';
 import {createTransition} from '../transition.js';
 import {commitCalculation} from './calculation.js';
+import {deleteClip, toggleClipPin} from './clips.js';
 import {commitBareSymbols, withBoxCommitted} from './commit.js';
 import {turnPage} from './composition.js';
 import {
@@ -63,6 +64,8 @@ const COMMAND_REDUCERS = {
   cyclePanelTab,
   cyclePanelBlock,
   movePanelFocus,
+  toggleClipPin,
+  deleteClip,
 
   deleteHostCharacter,
   forwardKey,

@@ -15,6 +15,13 @@ const KEY_COMMANDS = {
   Right: {type: 'movePanelFocus', direction: 'Right'},
 };
 
+/** Deletion takes a chord, because Backspace alone closes the panel. */
+const CLIP_COMMAND_TYPES = {
+  p: 'toggleClipPin',
+  'Shift+Backspace': 'deleteClip',
+  Delete: 'deleteClip',
+};
+
 const TAP_DELTAS = {Sym: 1, Shift: -1};
 
 /** A tap on Sym goes forward and one on Shift goes back: by tab, or else by block. */
@@ -22,6 +29,13 @@ export function resolvePanelTap(panel, modifierName) {
   const delta = TAP_DELTAS[modifierName];
   const type = panel.tabs.length > 1 ? 'cyclePanelTab' : 'cyclePanelBlock';
   return delta ? {type, delta} : null;
+}
+
+function resolveClipKey({focusedIndex}, {bindings}) {
+  const type = bindings
+    .map(binding => CLIP_COMMAND_TYPES[binding])
+    .find(Boolean);
+  return type ? {type, itemIndex: focusedIndex} : null;
 }
 
 /** Returns null for a key that has no meaning in `panel`. */
@@ -36,6 +50,11 @@ export function resolvePanelKey(panel, keystroke, {profile, settings}) {
   }
   if (hasAlt || isHostShortcut) {
     return null;
+  }
+  const clipCommand =
+    panel.type === 'clipboard' && resolveClipKey(panel, keystroke);
+  if (clipCommand) {
+    return clipCommand;
   }
   if (key === 'Tab') {
     return {type: 'cyclePanelTab', delta: hasShift ? -1 : 1};

@@ -108,6 +108,46 @@ describe('clipboard', () => {
     expect(keyboard.getView().panel.items[0].text).toBe('最新');
   });
 
+  function getClipTexts(keyboard, listName) {
+    return keyboard.services.clipboard.store
+      .getState()
+      [listName].map(({text}) => text);
+  }
+
+  test.each([
+    ['p', ['新的']],
+    ['Sym+d p', ['舊的']],
+    ['p Sym p', []],
+  ])('"%s" leaves the favourites %j', async (keys, expectedTexts) => {
+    const keyboard = await createKeyboardWithClips({deviceId: 'titan-2'});
+
+    await keyboard.pressKeys(`Sym+b ${keys}`);
+
+    expect(getClipTexts(keyboard, 'favourites')).toEqual(expectedTexts);
+  });
+
+  test.each([
+    ['Shift+Backspace', ['舊的']],
+    ['Right Delete', ['新的']],
+    ['Backspace', ['新的', '舊的']],
+    ['Sym Shift+Backspace', ['新的', '舊的']],
+  ])('"%s" leaves the history %j', async (keys, expectedTexts) => {
+    const keyboard = await createKeyboardWithClips();
+
+    await keyboard.pressKeys(`Sym+b ${keys}`);
+
+    expect(getClipTexts(keyboard, 'history')).toEqual(expectedTexts);
+  });
+
+  test('a held Delete deletes one clip', async () => {
+    const keyboard = await createKeyboardWithClips();
+    await keyboard.pressKeys('Sym+b');
+
+    await keyboard.holdKey('Delete', 3);
+
+    expect(getClipTexts(keyboard, 'history')).toEqual(['舊的']);
+  });
+
   test('keys in an empty tab insert nothing', async () => {
     const keyboard = await createKeyboardWithClips();
 
