@@ -1,31 +1,16 @@
 import {StyleSheet, View} from 'react-native';
-import useInputState from '../store/useInputState.js';
 import CandidateBar from './candidateBar/CandidateBar.js';
-import CalculatorRow from './phoneticBox/CalculatorRow.js';
-import CompositionRow from './phoneticBox/CompositionRow.js';
-import ThemedArea from './theme/ThemedArea.js';
-import Toolbar from './toolbar/Toolbar.js';
-
-const ROWS_BY_MODE = {
-  idle: Toolbar,
-  composing: CompositionRow,
-  calc: CalculatorRow,
-};
+import StripHeader from './StripHeader.js';
 
 /** The toolbar or the phonetic box, and the candidate bar. */
 export default function Strip({metrics}) {
-  const mode = useInputState(state => state.mode);
-  const Row = ROWS_BY_MODE[mode];
-
   return (
     <View
       style={[
         {height: metrics.stripHeight},
         metrics.isSingleRow && styles.singleRow,
       ]}>
-      <ThemedArea area="box" style={styles.box}>
-        <Row width={metrics.boxWidth} />
-      </ThemedArea>
+      <StripHeader width={metrics.boxWidth} />
       <CandidateBar
         left={metrics.barLeft}
         width={metrics.barWidth}
@@ -35,7 +20,4 @@ export default function Strip({metrics}) {
   );
 }
 
-const styles = StyleSheet.create({
-  singleRow: {flexDirection: 'row'},
-  box: {alignItems: 'center', flex: 1, flexDirection: 'row'},
-});
+const styles = StyleSheet.create({singleRow: {flexDirection: 'row'}});

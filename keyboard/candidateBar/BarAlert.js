@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Icon from '../../components/Icon.js';
+import LiveRegion from '../../components/LiveRegion.js';
 import KeyboardText from '../text/KeyboardText.js';
 import {estimateEms} from '../text/textWidth.js';
 
@@ -11,7 +12,7 @@ export default function BarAlert({icon, message, children}) {
   const isShort = estimateEms(message) <= MAX_SHORT_MESSAGE_EMS;
 
   return (
-    <View aria-live="polite" style={styles.alert}>
+    <LiveRegion style={styles.alert}>
       <Icon name={icon} size={21} color="accentText" />
       <KeyboardText
         size={isShort ? 14 : 12}
@@ -20,7 +21,7 @@ export default function BarAlert({icon, message, children}) {
         {message}
       </KeyboardText>
       {children}
-    </View>
+    </LiveRegion>
   );
 }
 

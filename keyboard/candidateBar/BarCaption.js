@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Icon from '../../components/Icon.js';
+import LiveRegion from '../../components/LiveRegion.js';
 import KeyboardText from '../text/KeyboardText.js';
 
 /** A quiet, centred line in the candidate bar, after optional `children`, `icon` and `title`. */
@@ -7,11 +8,13 @@ export default function BarCaption({
   icon,
   title,
   message,
+  isAnnounced,
   children,
-  ...viewProps
 }) {
+  const Container = isAnnounced ? LiveRegion : View;
+
   return (
-    <View style={styles.caption} {...viewProps}>
+    <Container style={styles.caption}>
       {children}
       {icon && (
         <Icon
@@ -32,7 +35,7 @@ export default function BarCaption({
         style={styles.message}>
         {message}
       </KeyboardText>
-    </View>
+    </Container>
   );
 }
 

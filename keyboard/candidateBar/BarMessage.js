@@ -15,7 +15,7 @@ export default function BarMessage() {
   if (errorCode === 'calculation') {
     return (
       <BarCaption
-        aria-live="polite"
+        isAnnounced
         icon="error-outline"
         title={t('errors.calculation')}
         message={t('calculator.correct')}
@@ -28,7 +28,7 @@ export default function BarMessage() {
   if (mode === 'composing') {
     return (
       <BarCaption
-        aria-live="polite"
+        isAnnounced
         message={t(errorCode ? 'errors.invalidReading' : 'noCandidates')}
       />
     );

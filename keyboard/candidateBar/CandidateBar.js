@@ -1,35 +1,11 @@
-import {useMemo} from 'react';
-import useInputState from '../../store/useInputState.js';
 import TouchSurface from '../touch/TouchSurface.js';
-import useTouchState from '../touch/useTouchState.js';
-import BarMessage from './BarMessage.js';
-import CandidateSlot from './CandidateSlot.js';
-import ForgetPrompt from './ForgetPrompt.js';
-import {layOutSlots} from './slotLayout.js';
+import BarContent from './BarContent.js';
 
-/** The visible page of candidates or predictions, or a message when there are none. */
+/** Reads no state, because each render of a TouchSurface reconfigures its native handler. */
 export default function CandidateBar({left, width, height}) {
-  const candidates = useInputState(state => state.candidates);
-  // The request lapses as soon as another key changes the candidates.
-  const forgetRequest = useTouchState(state =>
-    state.forgetRequest?.candidates === candidates ? state.forgetRequest : null,
-  );
-  const slots = useMemo(
-    () => (forgetRequest ? [] : layOutSlots(candidates, {width, height})),
-    [forgetRequest, candidates, width, height],
-  );
-
   return (
-    <TouchSurface
-      surface="bar"
-      targets={slots}
-      left={left}
-      style={{width, height}}>
-      {slots.map(slot => (
-        <CandidateSlot key={slot.id} slot={slot} />
-      ))}
-      {forgetRequest && <ForgetPrompt {...forgetRequest} />}
-      {candidates.length === 0 && <BarMessage />}
+    <TouchSurface surface="bar" style={{width, height}}>
+      <BarContent left={left} width={width} height={height} />
     </TouchSurface>
   );
 }

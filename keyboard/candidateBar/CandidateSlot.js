@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import useBindingLabel from '../../hooks/useBindingLabel.js';
 import useInputState from '../../store/useInputState.js';
@@ -9,8 +10,10 @@ export default function CandidateSlot({slot}) {
   const {t} = useTranslation('keyboard');
   const formatBinding = useBindingLabel();
   const isPredicting = useInputState(state => state.isPredicting);
-  const bindings = useInputState(state =>
-    state.hasHardwareKeyboard ? state.selectionHints[slot.slotIndex] : null,
+  const bindings = useInputState(state => state.selectionHints[slot.slotIndex]);
+  const hint = useMemo(
+    () => bindings.map(formatBinding).join(' · '),
+    [bindings, formatBinding],
   );
   const isPressed = useTouchState(state => state.pressedTarget?.id === slot.id);
 
@@ -18,10 +21,10 @@ export default function CandidateSlot({slot}) {
     <TargetView
       target={slot}
       label={slot.text}
-      longPressLabel={t('forget.confirm')}>
+      longPressLabel={slot.longPressAction && t('forget.confirm')}>
       <SlotFace
         slot={slot}
-        hint={bindings?.map(formatBinding).join(' · ')}
+        hint={hint}
         isPreferred={slot.slotIndex === 0 && !isPredicting}
         isPressed={isPressed}
       />

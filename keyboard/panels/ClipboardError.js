@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import LiveRegion from '../../components/LiveRegion.js';
 import {MAX_FAVOURITE_COUNT} from '../../services/clipboard/limits.js';
 import {PANEL_LEGEND_HEIGHT} from '../metrics.js';
 import KeyboardText from '../text/KeyboardText.js';
@@ -9,11 +10,11 @@ export default function ClipboardError({errorCode}) {
   const {t} = useTranslation('clipboard');
 
   return (
-    <View aria-live="polite" style={styles.error}>
+    <LiveRegion style={styles.error}>
       <KeyboardText size={12} color="accentText" isBold isCentered>
         {t(`errors.${errorCode}`, {maxCount: MAX_FAVOURITE_COUNT})}
       </KeyboardText>
-    </View>
+    </LiveRegion>
   );
 }
 

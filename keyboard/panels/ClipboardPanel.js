@@ -39,7 +39,6 @@ export default function ClipboardPanel({panel, width}) {
         <EmptyClipboard tabId={tabIds[tabIndex]} />
       ) : (
         <PanelGrid
-          key={tabIds[tabIndex]}
           panel={panel}
           width={width}
           rowHeight={hasHardwareKeyboard ? PANEL_ROW_HEIGHT : TOUCH_ROW_HEIGHT}

@@ -13,7 +13,7 @@ const INITIAL_ROW_COUNT = 6;
 /**
  * The virtualized items of the panel's tab. It scrolls to the block of rows that
  * holds the hardware-key focus. `Cell` gets the item's fields, `index`, `width`
- * and `isFocused`. Give it the tab's id as `key`, so that a new tab starts at the top.
+ * and `isFocused`.
  */
 export default function PanelGrid({
   panel,
@@ -21,7 +21,7 @@ export default function PanelGrid({
   rowHeight = PANEL_ROW_HEIGHT,
   Cell,
 }) {
-  const {items, focusedIndex, hasKeyHints} = panel;
+  const {items, tabIndex, focusedIndex, hasKeyHints} = panel;
   // Key hints follow the engine's columns; without them, landscape fits twice as many.
   const isDoubled = !hasKeyHints && width >= MIN_LANDSCAPE_WIDTH;
   const columnCount = panel.columnCount * (isDoubled ? 2 : 1);
@@ -35,7 +35,7 @@ export default function PanelGrid({
 
   useEffect(() => {
     listRef.current.scrollToOffset({offset: blockOffset, animated: false});
-  }, [blockOffset, focusedIndex]);
+  }, [blockOffset, tabIndex, focusedIndex]);
 
   return (
     <ThemedArea area="keys" style={styles.grid}>

@@ -18,12 +18,7 @@ export default function SymbolPanel({panel, width}) {
       <PanelHeader>
         <CategoryTabs tabIds={tabIds} tabIndex={tabIndex} />
       </PanelHeader>
-      <PanelGrid
-        key={tabIds[tabIndex]}
-        panel={panel}
-        width={width}
-        Cell={TextCell}
-      />
+      <PanelGrid panel={panel} width={width} Cell={TextCell} />
       <PanelLegend panel={panel} />
       {!hasHardwareKeyboard && (
         <KeyGrid

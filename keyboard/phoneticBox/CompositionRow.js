@@ -1,10 +1,7 @@
 import useInputState from '../../store/useInputState.js';
-import ScriptToggle, {SCRIPT_TOGGLE_WIDTH} from '../toolbar/ScriptToggle.js';
 import {measureComposition} from './fitComposition.js';
-import PageIndicator, {
-  PAGE_ARROW_WIDTH,
-  PAGE_NUMBER_WIDTH,
-} from './PageIndicator.js';
+import {PAGE_ARROW_WIDTH} from './PageArrow.js';
+import PageIndicator, {PAGE_NUMBER_WIDTH} from './PageIndicator.js';
 import PhoneticBox, {BOX_SPACING} from './PhoneticBox.js';
 
 /** The top row of the strip while composing. A long composition takes the arrows' room. */
@@ -13,8 +10,7 @@ export default function CompositionRow({width}) {
   const pinyin = useInputState(state => state.pinyin);
   const pageCount = useInputState(state => state.pageCount);
   const hasPages = pageCount > 1;
-  const boxWidth =
-    width - SCRIPT_TOGGLE_WIDTH - (hasPages ? PAGE_NUMBER_WIDTH : 0);
+  const boxWidth = width - (hasPages ? PAGE_NUMBER_WIDTH : 0);
   const spareWidth =
     boxWidth - BOX_SPACING - measureComposition({symbols, pinyin});
 
@@ -27,7 +23,6 @@ export default function CompositionRow({width}) {
           hasArrows={spareWidth >= 2 * PAGE_ARROW_WIDTH}
         />
       )}
-      <ScriptToggle />
     </>
   );
 }

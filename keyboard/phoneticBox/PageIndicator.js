@@ -3,11 +3,10 @@ import {StyleSheet} from 'react-native';
 import Touchable from '../../components/Touchable.js';
 import useServices from '../../hooks/useServices.js';
 import useInputState from '../../store/useInputState.js';
-import StripButton from '../controls/StripButton.js';
 import KeyboardText from '../text/KeyboardText.js';
+import PageArrow from './PageArrow.js';
 
 export const PAGE_NUMBER_WIDTH = 42;
-export const PAGE_ARROW_WIDTH = 28;
 
 /** The page number, which opens all candidates, between optional arrows. */
 export default function PageIndicator({pageCount, hasArrows}) {
@@ -16,23 +15,9 @@ export default function PageIndicator({pageCount, hasArrows}) {
   const pageNumber = useInputState(state => state.pageIndex + 1);
   const text = `${pageNumber}/${pageCount}`;
 
-  function renderArrow(icon, label, delta) {
-    const targetPageNumber = pageNumber + delta;
-    return (
-      <StripButton
-        icon={icon}
-        color="text"
-        label={label}
-        disabled={targetPageNumber < 1 || targetPageNumber > pageCount}
-        onPress={() => inputController.turnPage(delta)}
-        style={styles.arrow}
-      />
-    );
-  }
-
   return (
     <>
-      {hasArrows && renderArrow('chevron-left', t('pages.previous'), -1)}
+      {hasArrows && <PageArrow delta={-1} disabled={pageNumber === 1} />}
       <Touchable
         testID="pageIndicator"
         aria-label={t('pages.showAll', {pageNumber, pageCount})}
@@ -42,13 +27,12 @@ export default function PageIndicator({pageCount, hasArrows}) {
           {text}
         </KeyboardText>
       </Touchable>
-      {hasArrows && renderArrow('chevron-right', t('pages.next'), 1)}
+      {hasArrows && <PageArrow delta={1} disabled={pageNumber === pageCount} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  arrow: {width: PAGE_ARROW_WIDTH},
   pageNumber: {
     alignItems: 'center',
     alignSelf: 'stretch',

@@ -11,10 +11,14 @@ const PINYIN_GAP = 5;
 /** The part of the box's width that holds no text. */
 export const BOX_SPACING = LEFT_PADDING + PINYIN_GAP;
 
+/** Consecutive letters share one text view. Each tone mark is drawn on its own. */
+const SEGMENT_PATTERN = /[ㄅ-ㄩ…]+|./g;
+
 /** The typed symbols and their Pinyin. The label has the whole text, however little of it fits. */
 export default function PhoneticBox({symbols, pinyin, width}) {
   const colors = useTheme();
   const fitted = fitComposition({symbols, pinyin}, width - BOX_SPACING);
+  const segments = fitted.symbols.join('').match(SEGMENT_PATTERN) ?? [];
 
   return (
     <View
@@ -23,10 +27,10 @@ export default function PhoneticBox({symbols, pinyin, width}) {
       aria-label={getPhoneticText({mode: 'composing', symbols, pinyin})}
       style={[styles.box, !fitted.isStacked && styles.singleLine]}>
       <View style={styles.symbols}>
-        {fitted.symbols.map((symbol, index) => (
+        {segments.map((segment, index) => (
           <ZhuyinSymbol
             key={index}
-            symbol={symbol}
+            symbol={segment}
             size={fitted.symbolSize}
             color={colors.text}
           />

@@ -1,4 +1,5 @@
-import {useTranslation} from 'react-i18next';
+import {memo} from 'react';
+import {Translation} from 'react-i18next';
 import Icon from '../../components/Icon.js';
 import KeyboardText from '../text/KeyboardText.js';
 import ShiftIcon, {SHIFT_ICON_NAMES} from './ShiftIcon.js';
@@ -7,8 +8,7 @@ import ZhuyinLegend from './ZhuyinLegend.js';
 const ICON_SIZE = 22;
 
 /** What is printed in the middle of a keycap. */
-export default function KeyLegend({softKey: {variant, frame}, face}) {
-  const {t} = useTranslation('keyboard');
+function KeyLegend({softKey: {variant, frame}, face}) {
   const {symbols, letter, icon, labelKey, label} = face;
 
   if (symbols) {
@@ -31,7 +31,7 @@ export default function KeyLegend({softKey: {variant, frame}, face}) {
       <KeyboardText
         size={14}
         color={variant === 'character' ? 'secondaryText' : 'text'}>
-        {t(labelKey)}
+        <Translation ns="keyboard">{t => t(labelKey)}</Translation>
       </KeyboardText>
     );
   }
@@ -43,3 +43,5 @@ export default function KeyLegend({softKey: {variant, frame}, face}) {
     </KeyboardText>
   );
 }
+
+export default memo(KeyLegend);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import useSetting from '../../store/useSetting.js';
 import PillToggle from '../controls/PillToggle.js';
@@ -5,7 +6,7 @@ import PillToggle from '../controls/PillToggle.js';
 /** Two one-character pills and the toggle's margins. */
 export const SCRIPT_TOGGLE_WIDTH = 80;
 
-export default function ScriptToggle() {
+function ScriptToggle() {
   const {t} = useTranslation('keyboard');
   const [script, setScript] = useSetting('script');
   const options = [
@@ -15,3 +16,5 @@ export default function ScriptToggle() {
 
   return <PillToggle options={options} value={script} onChange={setScript} />;
 }
+
+export default memo(ScriptToggle);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import useServices from '../../hooks/useServices.js';
@@ -6,13 +7,12 @@ import useSetting from '../../store/useSetting.js';
 import StripButton from '../controls/StripButton.js';
 import LanguageButton from './LanguageButton.js';
 import ModifierBadges from './ModifierBadges.js';
-import ScriptToggle from './ScriptToggle.js';
 
 /**
  * The top row of the strip while nothing is being composed. While a screen
- * consumes the keys, nothing is converted, so language and script are left out.
+ * consumes the keys, nothing is converted, so the language is left out.
  */
-export default function Toolbar() {
+function Toolbar() {
   const {t} = useTranslation('keyboard');
   const {inputController, imeBridge} = useServices();
   const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
@@ -75,10 +75,11 @@ export default function Toolbar() {
           />
         ))}
       </View>
-      {!hasKeyConsumer && <ScriptToggle />}
     </>
   );
 }
+
+export default memo(Toolbar);
 
 const styles = StyleSheet.create({
   buttons: {

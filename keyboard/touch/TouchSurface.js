@@ -1,4 +1,4 @@
-import {useLayoutEffect, useMemo} from 'react';
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -29,30 +29,12 @@ function createGesture(surface, onTouch) {
     .onTouchesCancelled(createListener('cancel'));
 }
 
-/**
- * One multi-touch view over `targets`, whose frames are relative to it.
- * `left` is its offset from the keyboard's left edge.
- */
-export default function TouchSurface({
-  surface,
-  targets,
-  left = 0,
-  style,
-  children,
-}) {
+/** One multi-touch view. `useTouchTargets` registers what a touch on it can hit. */
+export default function TouchSurface({surface, style, children}) {
   const touchController = useTouchController();
   const gesture = useMemo(
     () => createGesture(surface, touchController.dispatchEvent),
     [surface, touchController],
-  );
-
-  useLayoutEffect(() => {
-    touchController.setSurface(surface, {targets, left});
-  }, [touchController, surface, targets, left]);
-
-  useLayoutEffect(
-    () => () => touchController.removeSurface(surface),
-    [touchController, surface],
   );
 
   return (

@@ -1,12 +1,18 @@
 import {screen} from '@testing-library/react-native';
+import StripButton from '../../../keyboard/controls/StripButton.js';
 import SoftKeycap from '../../../keyboard/softKeys/SoftKeycap.js';
 import {renderKeyboard} from '../../support/renderKeyboard.js';
 
-// The real component, with its renders recorded. No key is memoized, so a
+// The real components, with their renders recorded. No key is memoized, so a
 // render of the grid would render every keycap.
 jest.mock('../../../keyboard/softKeys/SoftKeycap.js', () =>
   jest.fn(
     jest.requireActual('../../../keyboard/softKeys/SoftKeycap.js').default,
+  ),
+);
+jest.mock('../../../keyboard/controls/StripButton.js', () =>
+  jest.fn(
+    jest.requireActual('../../../keyboard/controls/StripButton.js').default,
   ),
 );
 
@@ -43,4 +49,14 @@ test('renders no letter key on a commit', async () => {
   );
 
   expect(keyNames).toEqual(['Space', 'Enter']);
+});
+
+test('renders no toolbar button while a word is typed and committed', async () => {
+  const keyboard = await renderKeyboard();
+  StripButton.mockClear();
+
+  await keyboard.tapKeys('t j Space');
+
+  const labels = StripButton.mock.calls.map(([{label}]) => label);
+  expect(labels).toEqual(['Previous page', 'Next page']);
 });
