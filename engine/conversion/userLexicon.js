@@ -38,7 +38,7 @@ export function createUserLexicon() {
   const wordsByNode = new Map();
   const wordsByHanzi = new Map();
   const successorsByHanzi = new Map();
-  let totalFrequency = 0;
+  const totalFrequencyBySource = new Map();
   let version = 0;
 
   function findChildNode(node, firstSymbol) {
@@ -63,6 +63,14 @@ export function createUserLexicon() {
     return wordsByHanzi.get(hanzi) ?? NO_WORDS;
   }
 
+  function getTotalFrequency(source) {
+    return totalFrequencyBySource.get(source) ?? 0;
+  }
+
+  function addTotalFrequency(source, freq) {
+    totalFrequencyBySource.set(source, getTotalFrequency(source) + freq);
+  }
+
   function deleteWord({hanzi, zhuyin}) {
     const word = getWordsByHanzi(hanzi).find(each => each.zhuyin === zhuyin);
     if (!word) {
@@ -71,7 +79,7 @@ export function createUserLexicon() {
     for (const words of [getWordsByHanzi(hanzi), getNodeWords(word.node)]) {
       words.splice(words.lastIndexOf(word), 1);
     }
-    totalFrequency -= word.freq;
+    addTotalFrequency(word.source, -word.freq);
     version++;
   }
 
@@ -90,7 +98,7 @@ export function createUserLexicon() {
       wordsByNode.set(node, [word]);
     }
     wordsByHanzi.set(hanzi, getWordsByHanzi(hanzi).concat(word));
-    totalFrequency += freq;
+    addTotalFrequency(source, freq);
     version++;
   }
 
@@ -118,7 +126,7 @@ export function createUserLexicon() {
     wordsByNode.clear();
     wordsByHanzi.clear();
     successorsByHanzi.clear();
-    totalFrequency = 0;
+    totalFrequencyBySource.clear();
     version++;
   }
 
@@ -131,7 +139,7 @@ export function createUserLexicon() {
     getNodeWords,
     getWordsByHanzi,
     getSuccessors,
-    getTotalFrequency: () => totalFrequency,
+    getTotalFrequency,
     /** Changes whenever a word or a bigram does. */
     getVersion: () => version,
   };

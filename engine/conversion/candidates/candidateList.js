@@ -9,7 +9,7 @@ import {INITIALS_TIER, TONELESS_TIER} from '../lattice/toneMatching.js';
 import {getPathArcs, getPathText} from './candidate.js';
 import {findCorrections} from './corrections.js';
 import {listPrefixGroups, mergePrefixGroups} from './prefixWords.js';
-import {rankWholeWords} from './wordRanking.js';
+import {isRareWord, rankWholeWords} from './wordRanking.js';
 
 function getPathTier(path) {
   return path.length > 0
@@ -28,16 +28,25 @@ function getPathKey(path, lexicon) {
 }
 
 /**
- * A word that is typed in full stays candidate 1 if it is the user's, or if the
- * sentence has to ignore a tone or to read a symbol as an abbreviation.
+ * Where the best path goes among the ranked `matches`: 0, 1, or -1 for a single
+ * word that keeps its rank. A word stays ahead of it if the word is the user's
+ * and typed in full, or if the word is in a better tier. A rare word does not
+ * stay ahead of an abbreviation, since it may fit the keys by chance.
  */
-function getSentenceIndex(matches, sentenceTier) {
+function getBestPathIndex(bestPath, matches, lexicon) {
+  const bestTier = getPathTier(bestPath);
   const isWordFirst = matches.some(
-    ({tier, word}) =>
-      tier < TONELESS_TIER &&
-      (word.userWord !== null || sentenceTier >= TONELESS_TIER),
+    match =>
+      (match.word.userWord !== null && match.tier < TONELESS_TIER) ||
+      (match.tier < bestTier &&
+        !(bestTier === INITIALS_TIER && isRareWord(match, lexicon))),
   );
-  return isWordFirst ? 1 : 0;
+  if (bestPath.length > 1) {
+    return isWordFirst ? 1 : 0;
+  }
+  return bestPath.length === 1 && !isWordFirst && matches[0]?.tier !== bestTier
+    ? 0
+    : -1;
 }
 
 /** Returns `{count, getPaths(startIndex, count)}`. */
@@ -49,13 +58,9 @@ export function createCandidateList(lattice, lexicon) {
   const groups = listPrefixGroups(lattice, getPathArcs(bestPath));
 
   const firstPaths = matches.map(match => [match]);
-  if (bestPath.length > 1) {
-    firstPaths.splice(
-      getSentenceIndex(matches, bestTier),
-      0,
-      bestPath,
-      ...secondSentences,
-    );
+  const bestPathIndex = getBestPathIndex(bestPath, matches, lexicon);
+  if (bestPathIndex >= 0) {
+    firstPaths.splice(bestPathIndex, 0, bestPath, ...secondSentences);
   } else {
     firstPaths.push(...secondSentences);
   }

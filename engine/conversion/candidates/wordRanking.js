@@ -12,8 +12,13 @@ import {NO_ENTRY} from '../userModel.js';
 const USER_FREQUENCY_WEIGHT = 2;
 /** Taken from the score of a word that splits a key run or wraps around one. */
 const PRESS_PENALTY = 1;
+/** Taken if some tones are typed and others are not: 植物 for ㄓㄨˋ. */
+const OMITTED_TONE_PENALTY = 2;
 /** How many words of a worse tier than the best reading's are listed. */
 const MAX_FALLBACK_COUNT = 5;
+/** About 30 uses in the corpus. */
+const MAX_RARE_SCORE = 3;
+/** The ranges of the fields that make up one sort key. */
 const MAX_SCORE = 2 ** 24;
 const MAX_COST = 2 ** 14;
 
@@ -25,11 +30,21 @@ function getScore({entryIndex, userWord}, lexicon) {
   );
 }
 
+export function isRareWord({word, span}, lexicon) {
+  return span.length > 1 && getScore(word, lexicon) <= MAX_RARE_SCORE;
+}
+
+function getPenalty({span, omittedToneCount}) {
+  return (
+    (span.pressCost > 0 ? PRESS_PENALTY : 0) +
+    (span.hasToneMark && omittedToneCount > 0 ? OMITTED_TONE_PENALTY : 0)
+  );
+}
+
 /** The best path wins a tie, because its cost is the model's exact one. */
 function getRank({match, cost}, bestMatch, lexicon) {
-  const {word, span, tier} = match;
-  const score =
-    getScore(word, lexicon) - (span.pressCost > 0 ? PRESS_PENALTY : 0);
+  const {word, tier} = match;
+  const score = getScore(word, lexicon) - getPenalty(match);
   const tieBreaker =
     word.key === bestMatch?.word.key ? 0 : Math.min(cost, MAX_COST - 1);
   return (

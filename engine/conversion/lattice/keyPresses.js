@@ -11,9 +11,11 @@ import {isZhuyinSymbol} from '../../zhuyin/symbols.js';
 /** A longer run is read only as the symbol that the box shows. */
 const MAX_SPLIT_PRESS_COUNT = 6;
 /** For each symbol boundary inside a run. */
-const SPLIT_COST = 200;
-/** For each press after the second of a run that is read as one symbol. */
-const WRAP_AROUND_COST = 180;
+const SPLIT_COST = 120;
+/** For two presses that show a tone mark, read as two initials. */
+const TONE_SPLIT_COST = 1200;
+/** For each press that cycles past a key's last symbol, which only a slip needs. */
+const WRAP_AROUND_COST = 450;
 
 /** `pressCount` of a press counts the presses of its run up to and with it. */
 export function expandKeyRuns(keyRuns) {
@@ -81,7 +83,7 @@ export function readSymbols({keySymbols, pressCount}, singleTapOn) {
     .map((symbol, index) => ({
       symbol,
       length: index + 1,
-      cost: SPLIT_COST,
+      cost: isZhuyinSymbol(literalSymbol.symbol) ? SPLIT_COST : TONE_SPLIT_COST,
       isLiteral: false,
     }));
   return [literalSymbol, ...splitSymbols];

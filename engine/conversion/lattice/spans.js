@@ -7,6 +7,7 @@
 import {NO_NODE} from '../languageModel/ngramTable.js';
 import {ROOT_NODE} from '../lexicon/format.js';
 import {appendRhyme} from '../lexicon/syllableCode.js';
+import {NO_TONE} from './syllableGraph.js';
 
 /** Bounds the spans of ambiguous input. A span this costly in every style is dropped. */
 const MAX_SPAN_COST = 2000;
@@ -23,6 +24,7 @@ export function createEmptySpan(start) {
     rhymeMask: 0,
     pressCost: 0,
     isPartial: false,
+    hasToneMark: false,
     tonedCost: 0,
     tonelessCost: 0,
     initialsCost: 0,
@@ -61,6 +63,7 @@ export function extendSpans(columns, arcs, {lexicon, userLexicon}) {
         rhymeMask: appendRhyme(span.rhymeMask, arc.rhymeMask),
         pressCost: span.pressCost + arc.pressCost,
         isPartial: span.isPartial || arc.isPartial,
+        hasToneMark: span.hasToneMark || arc.tone !== NO_TONE,
         tonedCost,
         tonelessCost,
         initialsCost,

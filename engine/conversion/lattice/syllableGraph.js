@@ -62,6 +62,7 @@ function createArc({node, start, cost, isLiteral}, end, form, tone) {
     rhymeMask: RHYME_MASKS[form] ?? RHYME_MASK,
     tone,
     isPartial: form in RHYME_MASKS,
+    isSyllable: node.isSyllable,
     isLiteral,
     pressCost: cost,
     tonedCost: cost + costs.tonedCost,

@@ -25,6 +25,7 @@ function createMatch(span, reading, word) {
     span,
     word,
     tier: reading.tier,
+    omittedToneCount: reading.omittedToneCount,
     lookaheadCost: getLookaheadCost(word.unigramCost),
     tonedCost:
       span.tonedCost + cost + reading.omittedToneCount * OMITTED_TONE_COST,

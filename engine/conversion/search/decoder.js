@@ -17,7 +17,9 @@ import {
   createEmptyPrefix,
   extendSyllableGraph,
 } from '../lattice/syllableGraph.js';
+import {TONELESS_TIER} from '../lattice/toneMatching.js';
 import {createWordLookup} from '../lattice/wordLookup.js';
+import {NO_ENTRY} from '../userModel.js';
 import {createBeamSearch} from './beamSearch.js';
 import {createScorer, UNLIMITED_COST} from './hypothesis.js';
 import {createLeadingWordLookup} from './leadingWords.js';
@@ -35,6 +37,15 @@ const EMPTY_COLUMN = {
   spans: [],
   beam: [],
 };
+
+/** Whether a path is one word, typed in full, that only the user's lexicon has. */
+function isOwnWord({previous, match}) {
+  return (
+    previous?.match === null &&
+    match.word.entryIndex === NO_ENTRY &&
+    match.tier < TONELESS_TIER
+  );
+}
 
 /** How many of `presses` equal those of the columns after `start`. */
 export function countSharedPresses({columns, end}, start, presses) {
@@ -102,6 +113,22 @@ export function createDecoder(resources, options) {
     return {press, prefixes, arcs, finalArcs, spans, beam};
   }
 
+  /** A user's own word is listed anyway, so it does not hide the best sentence. */
+  function findSentences(columns, finalSpans, origin) {
+    const {spans, beam} = columns[columns.length - 1];
+    const maxCost =
+      beam.length > 0 ? beam[0].cost + FINAL_WIDTH : UNLIMITED_COST;
+    let hypotheses = beam.filter(hypothesis => !isOwnWord(hypothesis));
+    if (hypotheses.length === 0) {
+      const laterSpans = spans.filter(
+        span => span.start > origin && span.length > 0,
+      );
+      hypotheses = searchColumn(columns, laterSpans, UNLIMITED_COST);
+    }
+    hypotheses.push(...searchColumn(columns, finalSpans, maxCost));
+    return sortByCost(hypotheses.map(scorer.endSentence));
+  }
+
   /**
    * Returns the lattice of `presses`, sharing the columns of `lattice` that
    * still hold. It also has:
@@ -125,17 +152,10 @@ export function createDecoder(resources, options) {
       literalArcs.push(chooseLiteralArc(arcs, literalArcs, origin));
     }
 
-    const {finalArcs, spans, beam} = columns[end];
+    const {finalArcs, spans} = columns[end];
     literalArcs[end] ??= chooseLiteralArc(finalArcs, literalArcs, origin);
     const finalSpans = extendSpans(columns, finalArcs, resources);
-    const finalBeam = searchColumn(
-      columns,
-      finalSpans,
-      beam.length > 0 ? beam[0].cost + FINAL_WIDTH : UNLIMITED_COST,
-    );
-    const sentences = sortByCost(
-      beam.concat(finalBeam).map(scorer.endSentence),
-    );
+    const sentences = findSentences(columns, finalSpans, origin);
     return {
       columns,
       literalArcs,

@@ -9,9 +9,16 @@
  */
 
 import {STATE_LENGTH} from '../languageModel/languageModel.js';
-import {START_COSTS, SWITCH_COSTS} from '../lattice/typingStyles.js';
+import {
+  LAST_INITIAL_DISCOUNT,
+  START_COSTS,
+  SWITCH_COSTS,
+} from '../lattice/typingStyles.js';
+import {adaptCost} from '../userModel.js';
 
 export const UNLIMITED_COST = 2 ** 29;
+/** People also commit in the middle of a clause, after any word. */
+const MAX_END_COST = 450;
 
 /** The cost of `hypothesis` and a span or match, in the style that suits both. */
 export function getJointCost(hypothesis, reading) {
@@ -22,7 +29,21 @@ export function getJointCost(hypothesis, reading) {
   return spelled < initials ? spelled : initials;
 }
 
-export function createScorer({lexicon, model, userLexicon, userModel}) {
+function getEndDiscount({previous, match}) {
+  if (match === null || match.span.arc.isSyllable) {
+    return 0;
+  }
+  const discountedMatch = {
+    tonedCost: match.tonedCost - LAST_INITIAL_DISCOUNT,
+    tonelessCost: match.tonelessCost - LAST_INITIAL_DISCOUNT,
+    initialsCost: match.initialsCost,
+  };
+  return (
+    getJointCost(previous, match) - getJointCost(previous, discountedMatch)
+  );
+}
+
+export function createScorer({lexicon, model, userLexicon}) {
   /** The empty path after the hanzi of `previousWords`. */
   function createStartHypothesis(previousWords) {
     const states = new Int32Array(STATE_LENGTH);
@@ -52,7 +73,7 @@ export function createScorer({lexicon, model, userLexicon, userModel}) {
     );
     return word.userWord === null
       ? cost
-      : userModel.adaptCost(cost, word, previous.successors);
+      : adaptCost(cost, word, previous.successors);
   }
 
   /** Appends `match` at its exact cost, and writes the new state to `states`. */
@@ -68,7 +89,7 @@ export function createScorer({lexicon, model, userLexicon, userModel}) {
     const wordCost =
       word.userWord === null
         ? modelCost
-        : userModel.adaptCost(modelCost, word, previous.successors);
+        : adaptCost(modelCost, word, previous.successors);
     const cost = getJointCost(previous, match) + wordCost;
     return {
       match,
@@ -94,13 +115,18 @@ export function createScorer({lexicon, model, userLexicon, userModel}) {
     };
   }
 
-  /** Returns `{hypothesis, cost}`, with the cost of ending the clause here. */
+  /**
+   * Returns `{hypothesis, cost}` for a composition that ends here. Several words
+   * are scored as a whole clause. One word is not, because many people type word
+   * by word: 超級 cannot end a clause, and yet it is meant more often than 超急.
+   */
   function endSentence(hypothesis) {
-    const {cost, states, stateOffset} = hypothesis;
-    return {
-      hypothesis,
-      cost: cost + ((model.getEndCost(states, stateOffset) * END_WEIGHT) | 0),
-    };
+    const {previous, match, cost, states, stateOffset} = hypothesis;
+    const finalCost =
+      previous?.match === null
+        ? Math.min(cost, getJointCost(previous, match) + match.word.unigramCost)
+        : cost + Math.min(model.getEndCost(states, stateOffset), MAX_END_COST);
+    return {hypothesis, cost: finalCost - getEndDiscount(hypothesis)};
   }
 
   return {
@@ -110,4 +136,3 @@ export function createScorer({lexicon, model, userLexicon, userModel}) {
     endSentence,
   };
 }
-const END_WEIGHT = 1;
