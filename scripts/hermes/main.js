@@ -2,7 +2,7 @@
 
 import {transformSync} from '@babel/core';
 import {buildSync} from 'esbuild';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
