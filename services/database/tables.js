@@ -60,11 +60,16 @@ export function insertRows(database, table, rows, resultColumns = []) {
 export function* readPages(
   database,
   table,
-  {columns = table.columns, key = table.primaryKey, isDescending = false},
+  {
+    columns = table.columns,
+    key = table.primaryKey,
+    isDescending = false,
+    pageRowCount = CHUNK_ROW_COUNT,
+  },
 ) {
   const select = `SELECT ${[...new Set([...columns, ...key])].join()} FROM ${table.name}`;
   const afterLastRow = `WHERE (${key.join()}) ${isDescending ? '<' : '>'} (${key.map(() => '?').join()})`;
-  const order = `ORDER BY ${key.map(column => `${column} ${isDescending ? 'DESC' : 'ASC'}`).join()} LIMIT ${CHUNK_ROW_COUNT}`;
+  const order = `ORDER BY ${key.map(column => `${column} ${isDescending ? 'DESC' : 'ASC'}`).join()} LIMIT ${pageRowCount}`;
 
   let rows = database.getAllSync(`${select} ${order}`);
   while (rows.length > 0) {

@@ -1,7 +1,10 @@
-import {CHUNK_ROW_COUNT, createCheckpoint} from '../database/chunks.js';
+import {createCheckpoint} from '../database/chunks.js';
 import {isCorruptionError} from '../database/sqliteErrors.js';
 import {BIGRAM_TABLE, readPages, USER_WORD_TABLE} from '../database/tables.js';
 import {WORD_COLUMNS} from './wordQueries.js';
+
+/** Small, because start-up waits for the first page of each table. */
+const PAGE_ROW_COUNT = 50;
 
 /**
  * Returns `loadUserLexicon()`, which refills `userLexicon` from the tables: the
@@ -18,6 +21,7 @@ export function createUserLexiconLoader({userDatabase, userLexicon, notices}) {
       columns,
       key: table.usageKey,
       isDescending: true,
+      pageRowCount: PAGE_ROW_COUNT,
     });
   }
 
@@ -33,7 +37,7 @@ export function createUserLexiconLoader({userDatabase, userLexicon, notices}) {
         const bigrams = bigramPages.next().value ?? [];
         words.forEach(word => userLexicon.setWord(word));
         bigrams.forEach(bigram => userLexicon.setBigram(bigram));
-        if (Math.max(words.length, bigrams.length) < CHUNK_ROW_COUNT) {
+        if (Math.max(words.length, bigrams.length) < PAGE_ROW_COUNT) {
           return;
         }
         await checkpoint(0);
