@@ -27,7 +27,7 @@ const DIGITS = '1234567890';
 const CHARACTER_ROWS = {
   chinese: {
     numbers: [DIGITS, '@#$%&-+()/', '*=、:;!?'],
-    symbols: ['「」『』《》～…—‧', '"\'`_|^°{}\\', '~<>【】×÷'],
+    symbols: ['「」『』《》～…—‧', '"\'`_|^°〈〉\\', '~<>【】×÷'],
   },
   english: {
     numbers: [DIGITS, '@#$_&-+()/', '*"\':;!?'],

@@ -39,6 +39,14 @@ describe.each([
     expect(deadPoints).toEqual([]);
   });
 
+  test('shows no character on two keys', () => {
+    const labels = keys
+      .filter(({action}) => action.type === 'typeCharacter')
+      .map(({getFace}) => getFace().label);
+
+    expect(labels).toEqual([...new Set(labels)]);
+  });
+
   test('gives each key its own id', () => {
     expect(new Set(keys.map(({id}) => id)).size).toBe(keys.length);
   });
