@@ -5,8 +5,11 @@ const PORT = '8090';
 
 export const DEV_SERVER_URL = `http://localhost:${PORT}`;
 
-/** Starts the server of `npm run dev`, which stops when this process exits. Resolves its URL. */
-export function startDevServer() {
+/**
+ * Starts the server of `npm run dev`, which stops when this process exits, and
+ * resolves its URL. `isProductionMode` leaves out React's development checks.
+ */
+export function startDevServer({isProductionMode = false} = {}) {
   const server = spawn(
     process.execPath,
     [
@@ -17,6 +20,7 @@ export function startDevServer() {
       '--localhost',
       '--port',
       PORT,
+      ...(isProductionMode ? ['--no-dev'] : []),
     ],
     {
       env: {
