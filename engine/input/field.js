@@ -58,7 +58,7 @@ function getKind(inputType) {
 }
 
 /**
- * Describes the focused field. `editor` is `{inputType, imeOptions, isOwnApp}`,
+ * Describes the focused field. `editor` is `{inputType, imeOptions}`,
  * or null when nothing has focus.
  *
  * - `isDirect`: keys type their own characters and Chinese is unavailable.
@@ -68,7 +68,7 @@ function getKind(inputType) {
  * - `actionId`: the editor action behind `enterAction`; null for 'newline'.
  */
 export function describeField(editor) {
-  const {inputType = TYPE_NULL, imeOptions = 0, isOwnApp} = editor ?? {};
+  const {inputType = TYPE_NULL, imeOptions = 0} = editor ?? {};
   const inputClass = getInputClass(inputType);
   const kind = getKind(inputType);
   const isPassword = kind === 'password';
@@ -79,7 +79,6 @@ export function describeField(editor) {
 
   return {
     kind,
-    isOwnApp: Boolean(isOwnApp),
     isPassword,
     isNumeric,
     isDirect: isPassword || isNumeric,

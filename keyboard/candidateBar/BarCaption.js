@@ -3,7 +3,7 @@ import Icon from '../../components/Icon.js';
 import LiveRegion from '../../components/LiveRegion.js';
 import KeyboardText from '../text/KeyboardText.js';
 
-/** A quiet, centred line in the candidate bar, after optional `children`, `icon` and `title`. */
+/** A centred line of secondary text in the candidate bar, after optional `children`, `icon` and `title`. */
 export default function BarCaption({
   icon,
   title,

@@ -12,7 +12,7 @@ const FONT_SIZES = [21, 19, 17];
 /** When the texts do not fit, slot 1 may be this many times as wide as any other. */
 const FIRST_SLOT_WEIGHT = 2;
 
-function sum(numbers) {
+function getSum(numbers) {
   return numbers.reduce((total, number) => total + number, 0);
 }
 
@@ -35,7 +35,7 @@ function shrinkSlots(naturalWidths, availableWidth) {
     (a, b) => a.width / a.weight - b.width / b.weight,
   );
   let remainingWidth = availableWidth;
-  let remainingWeight = sum(slots.map(({weight}) => weight));
+  let remainingWeight = getSum(slots.map(({weight}) => weight));
 
   for (const slot of narrowestFirst) {
     slot.width = Math.min(
@@ -54,7 +54,7 @@ function distributeWidth(naturalWidths, availableWidth) {
   if (naturalWidths.every(width => width <= columnWidth)) {
     return naturalWidths.map(() => columnWidth);
   }
-  const spareWidth = availableWidth - sum(naturalWidths);
+  const spareWidth = availableWidth - getSum(naturalWidths);
   return spareWidth >= 0
     ? naturalWidths.map(width => width + spareWidth / naturalWidths.length)
     : shrinkSlots(naturalWidths, availableWidth);
@@ -65,13 +65,13 @@ export function layOutSlots(candidates, {width, height}) {
   const availableWidth = width - 2 * BAR_PADDING;
   const maxFontSize =
     FONT_SIZES.find(
-      fontSize => sum(measureSlots(candidates, fontSize)) <= availableWidth,
+      fontSize => getSum(measureSlots(candidates, fontSize)) <= availableWidth,
     ) ?? FONT_SIZES.at(-1);
   const widths = distributeWidth(
     measureSlots(candidates, maxFontSize),
     availableWidth,
   );
-  const isCrowded = maxFontSize < FONT_SIZES[0];
+  const isFontReduced = maxFontSize < FONT_SIZES[0];
 
   function fitSlotText(text, slotIndex) {
     const limits = {
@@ -88,9 +88,9 @@ export function layOutSlots(candidates, {width, height}) {
     slotIndex,
     text,
     fittedText: fitSlotText(text, slotIndex),
-    hasDivider: isCrowded && slotIndex > 1,
+    hasDivider: isFontReduced && slotIndex > 1,
     frame: {
-      left: BAR_PADDING + sum(widths.slice(0, slotIndex)),
+      left: BAR_PADDING + getSum(widths.slice(0, slotIndex)),
       top: 0,
       width: widths[slotIndex],
       height,

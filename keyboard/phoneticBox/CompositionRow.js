@@ -4,7 +4,7 @@ import {PAGE_ARROW_WIDTH} from './PageArrow.js';
 import PageIndicator, {PAGE_NUMBER_WIDTH} from './PageIndicator.js';
 import PhoneticBox, {BOX_SPACING} from './PhoneticBox.js';
 
-/** The top row of the strip while composing. A long composition takes the arrows' room. */
+/** The top row of the strip while composing. A long composition hides the page arrows. */
 export default function CompositionRow({width}) {
   const symbols = useInputState(state => state.symbols);
   const pinyin = useInputState(state => state.pinyin);

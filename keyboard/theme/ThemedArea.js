@@ -3,21 +3,16 @@ import {View} from 'react-native';
 import {ThemeContext} from '../../hooks/useTheme.js';
 import {AreaPalettesContext} from './ColourSchemeProvider.js';
 
-/**
- * A view whose content uses the palette of `area`: 'box', 'bar' or 'keys'.
- * `fill` is the palette token of its background.
- */
-export default function ThemedArea({
-  area,
-  fill = 'background',
-  style,
-  ...viewProps
-}) {
+/** A view whose content uses the palette of `area`: 'box', 'bar' or 'keys'. */
+export default function ThemedArea({area, style, ...viewProps}) {
   const palette = use(AreaPalettesContext)[area];
 
   return (
     <ThemeContext value={palette}>
-      <View style={[{backgroundColor: palette[fill]}, style]} {...viewProps} />
+      <View
+        style={[{backgroundColor: palette.background}, style]}
+        {...viewProps}
+      />
     </ThemeContext>
   );
 }

@@ -51,9 +51,9 @@ function deriveTokens(pair, accent) {
   const {background, text} = pair;
   const isDark = isDarkColor(background);
   const accentTint = mixColors(background, accent, isDark ? 0.18 : 0.35);
-  const accentInk = isDark ? accent : colord(accent).darken(0.32).toHex();
+  const baseAccentText = isDark ? accent : colord(accent).darken(0.32).toHex();
   const accentText = ensureContrast(
-    ensureContrast(accentInk, accentTint),
+    ensureContrast(baseAccentText, accentTint),
     background,
   );
 

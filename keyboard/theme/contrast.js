@@ -5,7 +5,7 @@ import mixPlugin from 'colord/plugins/mix';
 extend([a11yPlugin, mixPlugin]);
 
 /** The WCAG AA ratio for text. */
-export const MIN_CONTRAST = 4.5;
+const MIN_CONTRAST = 4.5;
 
 const MIX_STEP_COUNT = 20;
 

@@ -46,7 +46,7 @@ export function createQuickSend({imeBridge, settings, notices, systemStatus}) {
    * Taps the send button or sends Enter, never both. Does neither once the
    * field of `sessionId` has lost focus.
    */
-  async function sendMessage(sessionId = imeBridge.getSession()?.sessionId) {
+  async function sendMessage(sessionId) {
     const wasTapped = await tapSendButton(sessionId);
     if (!wasTapped && isCurrentSession(sessionId)) {
       await imeBridge.sendEnter();

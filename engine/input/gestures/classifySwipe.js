@@ -1,5 +1,5 @@
 /** A touch that starts this soon after a key press is part of typing. */
-export const TYPING_GUARD_MS = 200;
+const TYPING_GUARD_MS = 200;
 
 /** A shorter movement is two thumbs that were reported as one pointer. */
 const MIN_DURATION_MS = 30;
@@ -11,7 +11,7 @@ const MAX_DURATION_MS = 1000;
 const MIN_AXIS_RATIO = 1.5;
 
 /** Returns the minimum swipe length in dp: 56 at `sensitivity` 1, 20 at 10. */
-export function getSwipeThreshold(sensitivity) {
+function getSwipeThreshold(sensitivity) {
   return 60 - 4 * sensitivity;
 }
 

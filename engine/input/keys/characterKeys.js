@@ -52,14 +52,19 @@ function resolveChineseKey(keystroke, context) {
 export function resolveCharacterKey(state, keystroke, context) {
   const {altCharacter, heldNames} = keystroke;
   const character = getLayerCharacter(keystroke);
-  const isSign = character !== '' && !isLetter(character);
-  const numericCommand = isSign ? null : resolveNumericKey(state, keystroke);
-  const isAltShortcut = !isSign && !altCharacter && heldNames.includes('Alt');
+  const isNonLetter = character !== '' && !isLetter(character);
+  const numericCommand = isNonLetter
+    ? null
+    : resolveNumericKey(state, keystroke);
+  const isAltShortcut =
+    !isNonLetter && !altCharacter && heldNames.includes('Alt');
   if (numericCommand || !character || isAltShortcut) {
     return numericCommand;
   }
   if (state.calculation) {
-    return isSign ? createCharacterCommand(character) : {type: 'ignoreKey'};
+    return isNonLetter
+      ? createCharacterCommand(character)
+      : {type: 'ignoreKey'};
   }
   const chineseCommand =
     state.language === 'chinese' ? resolveChineseKey(keystroke, context) : null;

@@ -163,15 +163,20 @@ describe('fields', () => {
 });
 
 describe('feedback', () => {
-  test('previews the first symbol, and the second after a long press', async () => {
-    const keyboard = await renderKeyboard();
+  test.each([
+    [0, 'ㄉ'],
+    [LONG_PRESS_MS, 'ㄊ'],
+  ])(
+    'after W is held for %i ms previews %s',
+    async (durationMs, expectedSymbol) => {
+      const keyboard = await renderKeyboard();
 
-    await keyboard.emitTouch('down', keyboard.locateTarget('softKey-w'));
-    expect(queryPreview()).toHaveTextContent('ㄉ');
+      await keyboard.emitTouch('down', keyboard.locateTarget('softKey-w'));
+      await keyboard.advanceTime(durationMs);
 
-    await keyboard.advanceTime(LONG_PRESS_MS);
-    expect(queryPreview()).toHaveTextContent('ㄊ');
-  });
+      expect(queryPreview()).toHaveTextContent(expectedSymbol);
+    },
+  );
 
   test.each([
     ['previews are off', {keyPreviewOn: false}],
