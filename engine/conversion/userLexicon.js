@@ -9,6 +9,7 @@ import {
   encodeReading,
   getFirstSymbol,
   getRhymeKey,
+  RHYME_KEY_MASK,
 } from './lexicon/syllableCode.js';
 import {ZHUYIN_SYMBOLS} from '../zhuyin/symbols.js';
 
@@ -18,24 +19,25 @@ function getEdgeKey(node, firstSymbol) {
   return node * ZHUYIN_SYMBOLS.length + firstSymbol;
 }
 
-/** Inserts `word` after the last of `words` whose freq is not higher. */
-function insertByFrequency(words, word) {
+/** The index after the last of `words` whose freq is at most `freq`. */
+function findInsertionIndex(words, freq) {
   let low = 0;
   let high = words.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (words[middle].freq <= word.freq) {
+    if (words[middle].freq <= freq) {
       low = middle + 1;
     } else {
       high = middle;
     }
   }
-  words.splice(low, 0, word);
+  return low;
 }
 
 export function createUserLexicon() {
   const childNodes = new Map();
-  const wordsByNode = new Map();
+  /** By node: `{words, rhymeKeys}`, ascending by freq and then by last change. */
+  let buckets = [null];
   const wordsByHanzi = new Map();
   const successorsByHanzi = new Map();
   const totalFrequencyBySource = new Map();
@@ -48,14 +50,40 @@ export function createUserLexicon() {
   function ensureChildNode(node, firstSymbol) {
     const edgeKey = getEdgeKey(node, firstSymbol);
     if (!childNodes.has(edgeKey)) {
-      childNodes.set(edgeKey, childNodes.size + 1);
+      childNodes.set(edgeKey, buckets.length);
+      buckets.push(null);
     }
     return childNodes.get(edgeKey);
   }
 
-  /** A node's words in ascending order of freq, then of last change. */
-  function getNodeWords(node) {
-    return wordsByNode.get(node) ?? NO_WORDS;
+  /** The `maxCount` most frequent words of a node whose masked rhyme key fits. */
+  function findWords({userNode, rhymeKey, rhymeMask}, maxCount) {
+    const bucket = buckets[userNode];
+    if (!bucket) {
+      return NO_WORDS;
+    }
+    const {words, rhymeKeys} = bucket;
+    const foundWords = [];
+    for (let index = rhymeKeys.length - 1; index >= 0; index--) {
+      if ((rhymeKeys[index] & rhymeMask) === rhymeKey) {
+        foundWords.push(words[index]);
+        if (foundWords.length >= maxCount) {
+          break;
+        }
+      }
+    }
+    return foundWords;
+  }
+
+  /** The `maxCount` most frequent words that have a reading, in any tones. */
+  function findHomophones(syllables, maxCount) {
+    const userNode = syllables
+      .map(getFirstSymbol)
+      .reduce(findChildNode, ROOT_NODE);
+    return findWords(
+      {userNode, rhymeKey: getRhymeKey(syllables), rhymeMask: RHYME_KEY_MASK},
+      maxCount,
+    );
   }
 
   /** One word for each reading of `hanzi`. */
@@ -76,9 +104,14 @@ export function createUserLexicon() {
     if (!word) {
       return;
     }
-    for (const words of [getWordsByHanzi(hanzi), getNodeWords(word.node)]) {
-      words.splice(words.lastIndexOf(word), 1);
-    }
+    const {words, rhymeKeys} = buckets[word.node];
+    const index = words.lastIndexOf(word);
+    words.splice(index, 1);
+    rhymeKeys.splice(index, 1);
+    wordsByHanzi.set(
+      hanzi,
+      getWordsByHanzi(hanzi).filter(each => each !== word),
+    );
     addTotalFrequency(word.source, -word.freq);
     version++;
   }
@@ -87,15 +120,18 @@ export function createUserLexicon() {
   function setWord({hanzi, zhuyin, freq, source}) {
     deleteWord({hanzi, zhuyin});
     const syllables = encodeReading({hanzi, zhuyin});
-    const rhymeKey = getRhymeKey(syllables);
     const node = syllables
       .map(getFirstSymbol)
       .reduce(ensureChildNode, ROOT_NODE);
-    const word = {hanzi, zhuyin, freq, source, syllables, rhymeKey, node};
-    if (wordsByNode.has(node)) {
-      insertByFrequency(wordsByNode.get(node), word);
+    const word = {hanzi, zhuyin, freq, source, syllables, node};
+    const rhymeKey = getRhymeKey(syllables);
+    const bucket = buckets[node];
+    if (bucket) {
+      const index = findInsertionIndex(bucket.words, freq);
+      bucket.words.splice(index, 0, word);
+      bucket.rhymeKeys.splice(index, 0, rhymeKey);
     } else {
-      wordsByNode.set(node, [word]);
+      buckets[node] = {words: [word], rhymeKeys: [rhymeKey]};
     }
     wordsByHanzi.set(hanzi, getWordsByHanzi(hanzi).concat(word));
     addTotalFrequency(source, freq);
@@ -123,7 +159,7 @@ export function createUserLexicon() {
 
   function clear() {
     childNodes.clear();
-    wordsByNode.clear();
+    buckets = [null];
     wordsByHanzi.clear();
     successorsByHanzi.clear();
     totalFrequencyBySource.clear();
@@ -136,7 +172,8 @@ export function createUserLexicon() {
     setBigram,
     clear,
     findChildNode,
-    getNodeWords,
+    findWords,
+    findHomophones,
     getWordsByHanzi,
     getSuccessors,
     getTotalFrequency,

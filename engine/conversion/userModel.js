@@ -5,8 +5,7 @@
  */
 
 import {COST_PER_NAT, UNKNOWN_WORD_ID} from './languageModel/languageModel.js';
-
-export const NO_ENTRY = -1;
+import {NO_ENTRY} from './lexicon/bundledLexicon.js';
 
 /** A count within this many standard deviations of its expectation is chance. */
 const NOISE_DEVIATIONS = 1;

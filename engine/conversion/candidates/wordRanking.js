@@ -1,13 +1,8 @@
 // The order of the words that cover the whole input.
 
-import {
-  encodeReading,
-  getFirstSymbol,
-  getRhymeKey,
-} from '../lexicon/syllableCode.js';
-import {ROOT_NODE} from '../lexicon/format.js';
+import {NO_ENTRY} from '../lexicon/bundledLexicon.js';
+import {encodeReading} from '../lexicon/syllableCode.js';
 import {sortByCost} from '../search/sortByCost.js';
-import {NO_ENTRY} from '../userModel.js';
 
 const USER_FREQUENCY_WEIGHT = 2;
 /** Taken from the score of a word that splits a key run or wraps around one. */
@@ -18,6 +13,8 @@ const OMITTED_TONE_PENALTY = 2;
 const MAX_FALLBACK_COUNT = 5;
 /** About 30 uses in the corpus. */
 const MAX_RARE_SCORE = 3;
+/** Bounds the work of adding a word when an import has thousands of homophones. */
+const MAX_USER_RIVAL_COUNT = 32;
 /** The ranges of the fields that make up one sort key. */
 const MAX_SCORE = 2 ** 24;
 const MAX_COST = 2 ** 14;
@@ -73,36 +70,18 @@ export function getTopRankFrequency(
 ) {
   const syllables = encodeReading({hanzi, zhuyin});
   const {wordId, entryIndex} = userModel.getListing({hanzi, syllables});
-  let topScore = 0;
-  for (const index of lexicon.findHomophones(syllables)) {
-    if (lexicon.wordIds[index] !== wordId) {
-      topScore = Math.max(topScore, lexicon.frequencies[index]);
-    }
-  }
-
-  const topLexiconFrequency = topScore;
-  const rhymeKey = getRhymeKey(syllables);
-  const node = syllables
-    .map(getFirstSymbol)
-    .reduce(userLexicon.findChildNode, ROOT_NODE);
-  const userWords = userLexicon.getNodeWords(node);
-  for (let index = userWords.length - 1; index >= 0; index--) {
-    const userWord = userWords[index];
-    if (
-      userWord.freq * USER_FREQUENCY_WEIGHT + topLexiconFrequency <=
-      topScore
-    ) {
-      break;
-    }
-    if (userWord.rhymeKey === rhymeKey && userWord.hanzi !== hanzi) {
-      const word = {
-        entryIndex: userModel.getListing(userWord).entryIndex,
-        userWord,
-      };
-      topScore = Math.max(topScore, getScore(word, lexicon));
-    }
-  }
-
+  const bundledRivals = lexicon
+    .findHomophones(syllables)
+    .filter(index => lexicon.wordIds[index] !== wordId)
+    .map(index => ({entryIndex: index, userWord: null}));
+  const userRivals = userLexicon
+    .findHomophones(syllables, MAX_USER_RIVAL_COUNT)
+    .filter(userWord => userWord.hanzi !== hanzi)
+    .map(userWord => ({...userModel.getListing(userWord), userWord}));
+  const topScore = Math.max(
+    0,
+    ...bundledRivals.concat(userRivals).map(word => getScore(word, lexicon)),
+  );
   const deficit =
     topScore + 1 - getScore({entryIndex, userWord: null}, lexicon);
   return Math.max(1, Math.ceil(deficit / USER_FREQUENCY_WEIGHT));

@@ -9,8 +9,11 @@ import {ROOT_NODE} from '../lexicon/format.js';
 import {appendRhyme} from '../lexicon/syllableCode.js';
 import {NO_TONE} from './syllableGraph.js';
 
-/** Bounds the spans of ambiguous input. A span this costly in every style is dropped. */
-const MAX_SPAN_COST = 2000;
+/**
+ * ㄧ is both a syllable and an initial, so a user word of many ㄧ doubles the spans
+ * with every key. Real text stays well under this limit for a column.
+ */
+const MAX_EXTENDED_SPAN_COUNT = 400;
 
 export function createEmptySpan(start) {
   return {
@@ -36,14 +39,9 @@ export function extendSpans(columns, arcs, {lexicon, userLexicon}) {
   const spans = [];
   for (const arc of arcs) {
     const previousSpans = columns[arc.start].spans;
-    for (let index = 0; index < previousSpans.length; index++) {
+    const count = Math.min(previousSpans.length, MAX_EXTENDED_SPAN_COUNT);
+    for (let index = 0; index < count; index++) {
       const span = previousSpans[index];
-      const tonedCost = span.tonedCost + arc.tonedCost;
-      const tonelessCost = span.tonelessCost + arc.tonelessCost;
-      const initialsCost = span.initialsCost + arc.initialsCost;
-      if (Math.min(tonedCost, tonelessCost, initialsCost) > MAX_SPAN_COST) {
-        continue;
-      }
       const node = lexicon.findChildNode(span.node, arc.firstSymbol);
       const userNode = userLexicon.findChildNode(
         span.userNode,
@@ -64,9 +62,9 @@ export function extendSpans(columns, arcs, {lexicon, userLexicon}) {
         pressCost: span.pressCost + arc.pressCost,
         isPartial: span.isPartial || arc.isPartial,
         hasToneMark: span.hasToneMark || arc.tone !== NO_TONE,
-        tonedCost,
-        tonelessCost,
-        initialsCost,
+        tonedCost: span.tonedCost + arc.tonedCost,
+        tonelessCost: span.tonelessCost + arc.tonelessCost,
+        initialsCost: span.initialsCost + arc.initialsCost,
       });
     }
   }

@@ -9,26 +9,35 @@
  */
 
 import {NO_NODE} from '../languageModel/ngramTable.js';
+import {NO_ENTRY} from '../lexicon/bundledLexicon.js';
 import {matchReading} from './toneMatching.js';
 import {OMITTED_TONE_COST} from './typingStyles.js';
 
-/** Pruning assumes that context leaves this many 16ths of a unigram cost. */
-const LOOKAHEAD_SIXTEENTHS = 8;
+export const UNLIMITED_COST = 2 ** 28;
 
-function getLookaheadCost(unigramCost) {
-  return (unigramCost * LOOKAHEAD_SIXTEENTHS) >> 4;
+/**
+ * The look-ahead cost is an optimistic share of a word's unigram cost, in 16ths.
+ * An abbreviation matches so many words that it is pruned harder.
+ */
+const FULL_LOOKAHEAD = 9;
+const PARTIAL_LOOKAHEAD = 12;
+
+function getLookaheadCost(span, unigramCost) {
+  return (
+    (unigramCost * (span.isPartial ? PARTIAL_LOOKAHEAD : FULL_LOOKAHEAD)) >> 4
+  );
 }
 
-function createMatch(span, reading, word) {
+function createMatch(span, reading, word, lookaheadCost) {
+  const {tier, omittedToneCount} = reading;
   const cost = reading.cost + word.readingCost;
   return {
     span,
     word,
-    tier: reading.tier,
-    omittedToneCount: reading.omittedToneCount,
-    lookaheadCost: getLookaheadCost(word.unigramCost),
-    tonedCost:
-      span.tonedCost + cost + reading.omittedToneCount * OMITTED_TONE_COST,
+    tier,
+    omittedToneCount,
+    lookaheadCost,
+    tonedCost: span.tonedCost + cost + omittedToneCount * OMITTED_TONE_COST,
     tonelessCost: span.tonelessCost + cost,
     initialsCost: span.initialsCost + cost,
   };
@@ -38,43 +47,63 @@ export function createWordLookup(resources, {toneOptional}) {
   const {lexicon, model, userLexicon, userModel} = resources;
   const {entryStarts, rhymeKeys, wordIds, syllables} = lexicon;
 
-  function findUserMatches(span, maxCost, maxCount) {
-    const {rhymeKey, rhymeMask} = span;
-    const userWords = userLexicon.getNodeWords(span.userNode);
-    const matches = [];
-    let remainingCount = maxCount;
-    for (let index = userWords.length - 1; index >= 0; index--) {
-      const userWord = userWords[index];
-      if ((userWord.rhymeKey & rhymeMask) !== rhymeKey) {
-        continue;
+  /** The first entry from `startIndex` whose rhymes fit `span`, or NO_ENTRY. */
+  function findEntry({node, rhymeKey, rhymeMask}, startIndex) {
+    const end = entryStarts[node + 1];
+    for (let index = startIndex; index < end; index++) {
+      if ((rhymeKeys[index] & rhymeMask) === rhymeKey) {
+        return index;
       }
+    }
+    return NO_ENTRY;
+  }
+
+  function findFirstEntry(span) {
+    return span.node === NO_NODE
+      ? NO_ENTRY
+      : findEntry(span, entryStarts[span.node]);
+  }
+
+  function findUserMatches(span, maxCost, maxCount) {
+    const matches = [];
+    for (const userWord of userLexicon.findWords(span, maxCount)) {
       const reading = matchReading(span, userWord.syllables, 0, toneOptional);
       if (reading === null || reading.cost > maxCost) {
         continue;
       }
       const word = userModel.describeWord(userWord);
-      if (reading.cost + getLookaheadCost(word.unigramCost) <= maxCost) {
-        matches.push(createMatch(span, reading, word));
-      }
-      if (--remainingCount <= 0) {
-        break;
+      // The model has no context that could make an unlisted word cheaper.
+      const isUnlisted = word.entryIndex === NO_ENTRY;
+      const lookaheadCost = isUnlisted
+        ? word.unigramCost
+        : getLookaheadCost(span, word.unigramCost);
+      if (reading.cost + lookaheadCost <= maxCost) {
+        matches.push(createMatch(span, reading, word, lookaheadCost));
       }
     }
     return matches;
   }
 
-  function appendBundledMatches(matches, span, maxCost, maxCount) {
-    const {rhymeKey, rhymeMask} = span;
+  /**
+   * Returns the `maxCount` most frequent matches whose look-ahead adds at most
+   * `maxCost` to the cost of `span`. Up to `maxUserCount` user words come first.
+   */
+  function findMatches(span, maxCost, {maxCount, maxUserCount}) {
+    const matches =
+      span.userNode === NO_NODE
+        ? []
+        : findUserMatches(span, maxCost, maxUserCount);
     const userEntryIndexes = matches.map(match => match.word.entryIndex);
-    const end = entryStarts[span.node + 1];
-    for (let index = entryStarts[span.node]; index < end; index++) {
-      if ((rhymeKeys[index] & rhymeMask) !== rhymeKey) {
-        continue;
-      }
+    for (
+      let index = findFirstEntry(span);
+      index !== NO_ENTRY;
+      index = findEntry(span, index + 1)
+    ) {
       const wordId = wordIds[index];
       const unigramCost = model.getUnigramCost(wordId);
       const readingCost = lexicon.getReadingCost(index);
-      const costMargin = maxCost - getLookaheadCost(unigramCost + readingCost);
+      const costMargin =
+        maxCost - getLookaheadCost(span, unigramCost + readingCost);
       if (costMargin < 0 || matches.length >= maxCount) {
         break;
       }
@@ -85,60 +114,34 @@ export function createWordLookup(resources, {toneOptional}) {
         reading.cost <= costMargin &&
         !userEntryIndexes.includes(index)
       ) {
+        const word = {
+          key: wordId,
+          wordId,
+          entryIndex: index,
+          userWord: null,
+          unigramCost,
+          readingCost,
+        };
         matches.push(
-          createMatch(span, reading, {
-            key: wordId,
-            wordId,
-            entryIndex: index,
-            userWord: null,
-            unigramCost,
-            readingCost,
-          }),
+          createMatch(span, reading, word, getLookaheadCost(span, unigramCost)),
         );
       }
-    }
-  }
-
-  /**
-   * Returns the `maxCount` most frequent matches, the user's first, among those
-   * that can add at most `maxCost` to the cost of `span`.
-   */
-  function findMatches(span, maxCost, maxCount) {
-    const matches =
-      span.userNode === NO_NODE
-        ? []
-        : findUserMatches(span, maxCost, maxCount / 4);
-    if (span.node !== NO_NODE) {
-      appendBundledMatches(matches, span, maxCost, maxCount);
     }
     return matches;
   }
 
-  /** The unigram cost of the best word whose rhymes fit `span`, or Infinity. */
+  /** The unigram cost of the best word whose rhymes fit `span`, or UNLIMITED_COST. */
   function getMinWordCost(span) {
-    const {node, rhymeKey, rhymeMask} = span;
-    let cost = 2 ** 29;
-    if (node !== NO_NODE) {
-      const end = entryStarts[node + 1];
-      for (let index = entryStarts[node]; index < end; index++) {
-        if ((rhymeKeys[index] & rhymeMask) === rhymeKey) {
-          cost = model.getUnigramCost(wordIds[index]);
-          break;
-        }
-      }
-    }
-    if (span.userNode !== NO_NODE) {
-      const userWords = userLexicon.getNodeWords(span.userNode);
-      for (let index = userWords.length - 1; index >= 0; index--) {
-        if ((userWords[index].rhymeKey & rhymeMask) === rhymeKey) {
-          return Math.min(
-            cost,
-            userModel.describeWord(userWords[index]).unigramCost,
-          );
-        }
-      }
-    }
-    return cost;
+    const index = findFirstEntry(span);
+    const cost =
+      index === NO_ENTRY
+        ? UNLIMITED_COST
+        : model.getUnigramCost(wordIds[index]);
+    const userWord =
+      span.userNode !== NO_NODE && userLexicon.findWords(span, 1)[0];
+    return userWord
+      ? Math.min(cost, userModel.describeWord(userWord).unigramCost)
+      : cost;
   }
 
   return {findMatches, getMinWordCost};

@@ -9,6 +9,8 @@ import {findChild, NO_NODE} from '../languageModel/ngramTable.js';
 import {READING_COST_STEP, ROOT_NODE} from './format.js';
 import {decodeReading, getFirstSymbol, getRhymeKey} from './syllableCode.js';
 
+export const NO_ENTRY = -1;
+
 export function createBundledLexicon(sections) {
   const {nodeSymbols, childStarts, entryStarts} = sections;
   const {rhymeKeys, wordIds, frequencies, readingCosts} = sections;

@@ -18,7 +18,7 @@ export const MEDIAL_MASK = 0b110000;
 const RHYME_BITS = 6;
 const FINAL_BITS = 4;
 /** Five rhymes, which keeps a key in the small-integer range. */
-const RHYME_KEY_MASK = 2 ** (5 * RHYME_BITS) - 1;
+export const RHYME_KEY_MASK = 2 ** (5 * RHYME_BITS) - 1;
 
 /** Characters whose tone changes in speech. Each has a tone code of its own. */
 export const TONE_SANDHI_RULES = [

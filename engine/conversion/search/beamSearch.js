@@ -7,16 +7,19 @@
  */
 
 import {STATE_LENGTH} from '../languageModel/languageModel.js';
+import {UNLIMITED_COST} from '../lattice/wordLookup.js';
 import {createBoundedQueue} from './boundedQueue.js';
-import {getJointCost, UNLIMITED_COST} from './hypothesis.js';
+import {getJointCost} from './hypothesis.js';
 
-const MAX_SPAN_COUNT = 24;
-const SPAN_WIDTH = 1000;
-const MAX_SPAN_MATCH_COUNT = 32;
+// Each stage keeps a count of entries, within a width of cost above its best.
+const MAX_SPAN_COUNT = 12;
+const SPAN_WIDTH = 750;
+const FULL_MATCH_LIMITS = {maxCount: 28, maxUserCount: 6};
+const PARTIAL_MATCH_LIMITS = {maxCount: 20, maxUserCount: 2};
 const MAX_ESTIMATE_COUNT = 24;
-const ESTIMATE_WIDTH = 900;
+const ESTIMATE_WIDTH = 800;
 const BEAM_SIZE = 12;
-const BEAM_WIDTH = 800;
+const BEAM_WIDTH = 750;
 
 /** The model gives every continuation of two such hypotheses nearly the same cost. */
 function hasSameLastWords(first, second) {
@@ -61,7 +64,8 @@ export function createBeamSearch({findMatches, getMinWordCost}, scorer) {
   /** The inner loop: each word of `span` after each hypothesis of `beam`. */
   function enqueueEstimates(span, beam) {
     const maxCost = estimateQueue.maxCost - getJointCost(beam[0], span);
-    const matches = findMatches(span, maxCost, MAX_SPAN_MATCH_COUNT);
+    const limits = span.isPartial ? PARTIAL_MATCH_LIMITS : FULL_MATCH_LIMITS;
+    const matches = findMatches(span, maxCost, limits);
     for (let matchIndex = 0; matchIndex < matches.length; matchIndex++) {
       const match = matches[matchIndex];
       const {word, lookaheadCost} = match;

@@ -18,10 +18,10 @@ import {
   extendSyllableGraph,
 } from '../lattice/syllableGraph.js';
 import {TONELESS_TIER} from '../lattice/toneMatching.js';
-import {createWordLookup} from '../lattice/wordLookup.js';
-import {NO_ENTRY} from '../userModel.js';
+import {createWordLookup, UNLIMITED_COST} from '../lattice/wordLookup.js';
+import {NO_ENTRY} from '../lexicon/bundledLexicon.js';
 import {createBeamSearch} from './beamSearch.js';
-import {createScorer, UNLIMITED_COST} from './hypothesis.js';
+import {createScorer} from './hypothesis.js';
 import {createLeadingWordLookup} from './leadingWords.js';
 import {tracePath} from './nBest.js';
 import {sortByCost} from './sortByCost.js';
@@ -109,7 +109,7 @@ export function createDecoder(resources, options) {
     );
     const spans = extendSpans(columns, arcs, resources);
     const beam = searchColumn(columns, spans, UNLIMITED_COST);
-    spans.push(createEmptySpan(columns.length));
+    spans.unshift(createEmptySpan(columns.length));
     return {press, prefixes, arcs, finalArcs, spans, beam};
   }
 

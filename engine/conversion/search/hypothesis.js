@@ -16,7 +16,6 @@ import {
 } from '../lattice/typingStyles.js';
 import {adaptCost} from '../userModel.js';
 
-export const UNLIMITED_COST = 2 ** 29;
 /** People also commit in the middle of a clause, after any word. */
 const MAX_END_COST = 450;
 

@@ -1,12 +1,14 @@
 // The words that start at the first press: the candidates that are one word.
 
-import {getJointCost, UNLIMITED_COST} from './hypothesis.js';
+import {UNLIMITED_COST} from '../lattice/wordLookup.js';
+import {getJointCost} from './hypothesis.js';
 import {sortByCost} from './sortByCost.js';
 
 /** An abbreviation lists this many words. Typing more of it finds the rest. */
-const MAX_PARTIAL_MATCH_COUNT = 50;
+const PARTIAL_MATCH_LIMITS = {maxCount: 45, maxUserCount: 10};
+const NO_LIMITS = {maxCount: Infinity, maxUserCount: Infinity};
 /** It leaves out a word whose look-ahead cost is this far above the best word. */
-const PARTIAL_MATCH_WIDTH = 200;
+const PARTIAL_MATCH_WIDTH = 500;
 /** The rarer words of a span are ordered by their unigram cost plus a back-off. */
 const CONTEXT_MATCH_COUNT = 16;
 const BACKOFF_COST = 100;
@@ -29,8 +31,8 @@ export function createLeadingWordLookup(wordLookup, scorer, start, origin) {
       const maxCost =
         bestCost + PARTIAL_MATCH_WIDTH - getJointCost(start, span);
       const matches = span.isPartial
-        ? findMatches(span, maxCost, MAX_PARTIAL_MATCH_COUNT)
-        : findMatches(span, UNLIMITED_COST, Infinity);
+        ? findMatches(span, maxCost, PARTIAL_MATCH_LIMITS)
+        : findMatches(span, UNLIMITED_COST, NO_LIMITS);
       for (let index = 0; index < matches.length; index++) {
         const match = matches[index];
         const wordCost =
