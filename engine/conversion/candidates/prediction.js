@@ -1,23 +1,24 @@
 // Next-word prediction: the user's bigrams first, then the bundled model's.
 
-import {STATE_LENGTH, UNKNOWN_WORD_ID} from '../languageModel/languageModel.js';
+import {UNKNOWN_WORD_ID} from '../languageModel/languageModel.js';
+import {createContextState} from '../search/hypothesis.js';
+import {sortByCost} from '../search/sortByCost.js';
 
 /** Most frequent first; among equal counts, the last one changed. */
 function listUserSuccessors(hanzi, userLexicon) {
   const counts = userLexicon.getSuccessors(hanzi)?.counts ?? [];
-  return [...counts]
-    .reverse()
-    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
-    .map(([next]) => next);
+  const successors = Array.from(counts, ([next, count]) => ({
+    next,
+    cost: -count,
+  }));
+  return sortByCost(successors.reverse()).map(({next}) => next);
 }
 
-function listModelSuccessors(previousWords, count, {lexicon, model}) {
-  const states = new Int32Array(STATE_LENGTH);
-  model.writeStartState(states, 0);
-  for (const hanzi of previousWords) {
-    model.appendWord(states, 0, lexicon.findWordId(hanzi), states, 0);
-  }
-  return model.getNextWordIds(states, 0, count).map(lexicon.getHanzi);
+function listModelSuccessors(previousWords, count, resources) {
+  const states = createContextState(previousWords, resources);
+  return resources.model
+    .getNextWordIds(states, 0, count)
+    .map(resources.lexicon.getHanzi);
 }
 
 /** Returns null for a word that neither lexicon lists any longer. */

@@ -9,7 +9,7 @@ const USER_FREQUENCY_WEIGHT = 2;
 const PRESS_PENALTY = 1;
 /** Taken if some tones are typed and others are not: 植物 for ㄓㄨˋ. */
 const OMITTED_TONE_PENALTY = 2;
-/** How many words of a worse tier than the best reading's are listed. */
+/** How many bundled words of a worse tier than the best path's are listed. */
 const MAX_FALLBACK_COUNT = 5;
 /** About 30 uses in the corpus. */
 const MAX_RARE_SCORE = 3;
@@ -58,9 +58,12 @@ export function rankWholeWords({wholeWords, bestPath}, bestTier, lexicon) {
     })),
   ).map(each => each.match);
   const fallbackIndex = matches.findIndex(match => match.tier > bestTier);
-  return fallbackIndex < 0
-    ? matches
-    : matches.slice(0, fallbackIndex + MAX_FALLBACK_COUNT);
+  return matches.filter(
+    ({tier, word}, index) =>
+      tier <= bestTier ||
+      index < fallbackIndex + MAX_FALLBACK_COUNT ||
+      word.userWord !== null,
+  );
 }
 
 /** The smallest user freq, 1 or more, that ranks a word first among its homophones. */

@@ -20,7 +20,7 @@ const FINAL_BITS = 4;
 /** Five rhymes, which keeps a key in the small-integer range. */
 export const RHYME_KEY_MASK = 2 ** (5 * RHYME_BITS) - 1;
 
-/** Characters whose tone changes in speech. Each has a tone code of its own. */
+/** Characters whose tone changes in speech. The citation tone is listed first. */
 export const TONE_SANDHI_RULES = [
   {toneCode: 6, character: '一', spelling: 'ㄧ', tones: [1, 2, 4, 5]},
   {toneCode: 7, character: '不', spelling: 'ㄅㄨ', tones: [4, 2, 5]},
@@ -36,12 +36,15 @@ export function encodeRhyme(spelling) {
   return (medial << FINAL_BITS) | final;
 }
 
-const CODE_BY_SPELLING = new Map(
-  SPELLINGS.map(spelling => [
-    spelling,
+function encodeSpelling(spelling) {
+  return (
     ((encodeFirstSymbol(spelling) << RHYME_BITS) | encodeRhyme(spelling)) <<
-      TONE_BITS,
-  ]),
+    TONE_BITS
+  );
+}
+
+const CODE_BY_SPELLING = new Map(
+  SPELLINGS.map(spelling => [spelling, encodeSpelling(spelling)]),
 );
 
 const SPELLING_BY_CODE = new Map(

@@ -42,14 +42,21 @@ function getEndDiscount({previous, match}) {
   );
 }
 
-export function createScorer({lexicon, model, userLexicon}) {
+/** The language model's state after the hanzi of `previousWords`. */
+export function createContextState(previousWords, {lexicon, model}) {
+  const states = new Int32Array(STATE_LENGTH);
+  model.writeStartState(states, 0);
+  for (const hanzi of previousWords) {
+    model.appendWord(states, 0, lexicon.findWordId(hanzi), states, 0);
+  }
+  return states;
+}
+
+export function createScorer(resources) {
+  const {model, userLexicon} = resources;
+
   /** The empty path after the hanzi of `previousWords`. */
   function createStartHypothesis(previousWords) {
-    const states = new Int32Array(STATE_LENGTH);
-    model.writeStartState(states, 0);
-    for (const hanzi of previousWords) {
-      model.appendWord(states, 0, lexicon.findWordId(hanzi), states, 0);
-    }
     return {
       match: null,
       previous: null,
@@ -57,7 +64,7 @@ export function createScorer({lexicon, model, userLexicon}) {
       tonedCost: START_COSTS.tonedCost,
       tonelessCost: START_COSTS.tonelessCost,
       initialsCost: START_COSTS.initialsCost,
-      states,
+      states: createContextState(previousWords, resources),
       stateOffset: 0,
       successors: userLexicon.getSuccessors(previousWords.at(-1)),
       rivals: null,

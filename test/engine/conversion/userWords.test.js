@@ -84,6 +84,15 @@ describe('lookup', () => {
     );
   });
 
+  test('finds a user word of 30 syllables that are each also an initial', () => {
+    const converter = createConverterWith({
+      ...NAME,
+      zhuyin: Array(30).fill('ㄧ').join(' '),
+    });
+
+    expect(converter.getFirstText('ㄧ'.repeat(30))).toBe(NAME.hanzi);
+  });
+
   test('leaves user words out with userWordsOn off', () => {
     const converter = createConverterWith(NAME);
     converter.convert('ㄎㄜㄧㄡㄓㄣ');
