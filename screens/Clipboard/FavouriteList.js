@@ -72,6 +72,8 @@ export default function FavouriteList({
         rowGap={ROW_GAP}
         customHandle
         dragActivationDelay={0}
+        // A quick drag moves past the default offset before its first frame.
+        dragActivationFailOffset={TOUCH_TARGET}
         activeItemScale={1.02}
         overDrag="vertical"
         itemEntering={null}

@@ -30,6 +30,8 @@ async function dragBy(locator, {deltaX = 0, deltaY = 0}) {
         },
       ],
     });
+    // A touchscreen reports one position a frame.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
   }
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
