@@ -1,10 +1,10 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {Stack} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
 import {useEffect} from 'react';
 import {Appearance, KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {RootSiblingParent} from 'react-native-root-siblings';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import SheetProvider from '../components/SheetProvider.js';
 import useNoticeToasts from '../hooks/useNoticeToasts.js';
 import useSystemStatusRefresh from '../hooks/useSystemStatusRefresh.js';
 import useTheme from '../hooks/useTheme.js';
@@ -34,7 +34,7 @@ export default function RootLayout() {
       <StatusBar style={colors.isDark ? 'light' : 'dark'} />
       <SafeAreaProvider>
         <RootSiblingParent>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <Stack
               screenOptions={{
                 headerShown: false,
@@ -42,7 +42,7 @@ export default function RootLayout() {
                 contentStyle: backgroundStyle,
               }}
             />
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </RootSiblingParent>
       </SafeAreaProvider>
     </KeyboardAvoidingView>

@@ -3,7 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {use, useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -16,6 +16,7 @@ import useTheme from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import DiscardPrompt from './DiscardPrompt.js';
 import IconButton from './IconButton.js';
+import {SheetContext} from './SheetProvider.js';
 
 // When the keyboard shrinks the container, @gorhom/bottom-sheet ignores a move to
 // position 0. The gap therefore limits the sheet's height and is not an inset.
@@ -40,6 +41,12 @@ export default function Sheet({
   const isPresentedRef = useRef(false);
   const [areaHeight, setAreaHeight] = useState();
   const [isConfirming, setIsConfirming] = useState(false);
+  const registerOpenSheet = use(SheetContext);
+
+  useEffect(
+    () => (isVisible ? registerOpenSheet() : undefined),
+    [isVisible, registerOpenSheet],
+  );
 
   useEffect(() => {
     if (isVisible === isPresentedRef.current) {

@@ -25,7 +25,7 @@ test('reads "3 added, 1 skipped" for 3 valid lines and 1 bad line', async () => 
 
 test('offers an imported word when its Zhuyin is typed', async () => {
   const {services, platform} = await importLines();
-  await screen.findByText('3 words');
+  await screen.findByText('3 words', {includeHiddenElements: true});
   const {simulator} = platform.imeModule;
 
   await act(async () => {

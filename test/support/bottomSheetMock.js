@@ -1,8 +1,9 @@
 // The real sheet opens and closes on layout and animation events, which Jest does not produce.
 
+import {Portal} from '@gorhom/portal';
 import {useImperativeHandle, useState} from 'react';
 
-export {Fragment as BottomSheetModalProvider} from 'react';
+export {PortalProvider as BottomSheetModalProvider} from '@gorhom/portal';
 export {
   ScrollView as BottomSheetScrollView,
   View as BottomSheetBackdrop,
@@ -19,5 +20,5 @@ export function BottomSheetModal({ref, onDismiss, children}) {
     },
   }));
 
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }

@@ -36,7 +36,9 @@ function enterText(text) {
 }
 
 function getRowTexts() {
-  return screen.queryAllByTestId('clipPreview').map(row => row.props.children);
+  return screen
+    .queryAllByTestId('clipPreview', {includeHiddenElements: true})
+    .map(row => row.props.children);
 }
 
 describe('History', () => {

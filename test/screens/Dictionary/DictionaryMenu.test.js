@@ -98,7 +98,9 @@ test('explains a denied contacts permission and imports nothing', async () => {
   expect(
     await screen.findByText(/needs the Contacts permission/),
   ).toBeOnTheScreen();
-  expect(screen.getByText('No words yet')).toBeOnTheScreen();
+  expect(
+    screen.getByText('No words yet', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
 });
 
 test('opens the system settings once the permission cannot be asked again', async () => {
