@@ -22,7 +22,7 @@ export default function App({startup, platform}) {
 
   if (!appServices) {
     return (
-      <InterfaceProvider languageTags={startup.languageTags}>
+      <InterfaceProvider>
         <StartupScreen
           hasFailed={status === 'failed'}
           onRetry={startup.start}

@@ -1,3 +1,4 @@
+import {useLocales} from 'expo-localization';
 import {useMemo} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {useColorScheme} from 'react-native';
@@ -9,10 +10,10 @@ import {createI18n, resolveLanguage} from '../services/i18n.js';
 export default function InterfaceProvider({
   theme = 'system',
   language = 'system',
-  languageTags,
   children,
 }) {
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const languageTags = useLocales().map(locale => locale.languageTag);
   const resolvedLanguage = resolveLanguage(language, languageTags);
   const i18n = useMemo(() => createI18n(resolvedLanguage), [resolvedLanguage]);
 

@@ -9,10 +9,7 @@ export default function ServicesProvider({services, children}) {
 
   return (
     <ServicesContext value={services}>
-      <InterfaceProvider
-        theme={theme}
-        language={language}
-        languageTags={services.languageTags}>
+      <InterfaceProvider theme={theme} language={language}>
         {children}
       </InterfaceProvider>
     </ServicesContext>

@@ -27,7 +27,7 @@ export default function KeyboardRoot({startup}) {
           </ErrorBoundary>
         </ServicesProvider>
       ) : (
-        <InterfaceProvider languageTags={startup.languageTags}>
+        <InterfaceProvider>
           <KeyboardFallback status={status} onRetry={startup.start} />
         </InterfaceProvider>
       )}

@@ -80,7 +80,6 @@ export async function createServices(platform) {
     converter,
     imeBridge,
     inputController,
-    languageTags: platform.languageTags,
     lexicon,
     notices,
     quickSend,

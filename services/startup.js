@@ -20,5 +20,5 @@ export function createStartup(platform) {
     }
   }
 
-  return {store, start, languageTags: platform.languageTags};
+  return {store, start};
 }

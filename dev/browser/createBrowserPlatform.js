@@ -37,7 +37,6 @@ export async function createBrowserPlatform({buildInfo}) {
         onChange: bytes => indexedStorage.set(USER_DATABASE_KEY, bytes),
       }),
       files: browserFiles,
-      languageTags: navigator.languages,
     },
   );
 }

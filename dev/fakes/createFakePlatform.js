@@ -37,7 +37,6 @@ export function createFakePlatform({SQL, readGeneratedFile}, overrides = {}) {
     systemClipboard: createFakeSystemClipboard(imeModule),
     subscribeToAppFocus: listener =>
       appFocus.subscribe(isFocused => listener(isFocused)),
-    languageTags: ['en-US'],
     simulator: {setAppFocus: isFocused => appFocus.setState(isFocused)},
     ...overrides,
   };

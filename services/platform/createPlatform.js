@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {requireNativeModule} from 'expo';
-import {getLocales} from 'expo-localization';
 import {subscribeToAppFocus} from './appFocus.js';
 import {systemClipboard} from './clipboard.js';
 import {createContacts} from './contacts.js';
@@ -23,6 +22,5 @@ export function createPlatform() {
     permissions: createPermissions(),
     systemClipboard,
     subscribeToAppFocus,
-    languageTags: getLocales().map(locale => locale.languageTag),
   };
 }

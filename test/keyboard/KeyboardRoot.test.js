@@ -1,13 +1,17 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {useLocales} from 'expo-localization';
 import {createStore} from 'zustand/vanilla';
 import COLOUR_PRESETS from '../../assets/constants/colourPresets.js';
 import KeyboardRoot from '../../keyboard/KeyboardRoot.js';
 import {renderKeyboard} from '../support/renderKeyboard.js';
 
-function renderStartup(status, languageTags) {
+jest.mock('expo-localization', () => ({useLocales: jest.fn()}));
+
+beforeEach(() => useLocales.mockReturnValue([{languageTag: 'en-US'}]));
+
+function renderStartup(status) {
   const startup = {
     store: createStore(() => ({status, services: null})),
-    languageTags,
     start: jest.fn(),
   };
   render(<KeyboardRoot startup={startup} />);
@@ -21,13 +25,15 @@ function resizeKeyboard(width) {
 }
 
 test('says in the system language that it is starting', () => {
-  renderStartup('starting', ['zh-Hant-TW']);
+  useLocales.mockReturnValue([{languageTag: 'zh-Hant-TW'}]);
+
+  renderStartup('starting');
 
   expect(screen.getByText('柚子注音啟動中…')).toBeOnTheScreen();
 });
 
 test('retries a failed start-up', () => {
-  const startup = renderStartup('failed', ['en-US']);
+  const startup = renderStartup('failed');
 
   fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
 
