@@ -51,7 +51,7 @@ export function isBlankRow(line) {
 export function detectDelimiter(lines) {
   return (
     ['\t', ';', ','].find(delimiter =>
-      lines.some(line => line.includes(delimiter)),
+      lines.some(line => line.includes(delimiter) && !isComment(line)),
     ) ?? '\t'
   );
 }

@@ -90,7 +90,7 @@ describe('the export of another input method', () => {
     ],
     [
       'a Rime snapshot saved by a spreadsheet',
-      ['# Rime user dictionary;;', 'wen2 dan4 ;文旦;c=3'],
+      ['# Rime user dictionary;;', '#@/user_id\tme', 'wen2 dan4 ;文旦;c=3'],
     ],
     ['McBopomofo', ['# 我的詞', '文旦 ㄨㄣˊ-ㄉㄢˋ']],
     ['vChewing', ['# 𝙵𝙾𝚁𝙼𝙰𝚃', ' 麻豆 ㄇㄚˊ-ㄉㄡˋ', '文旦 ㄨㄣˊ-ㄉㄢˋ -3.5']],
