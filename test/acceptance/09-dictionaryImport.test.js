@@ -1,11 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {createTextEditor} from '../../dev/fakes/ime/createTextEditor.js';
 import {createTextFile} from '../support/userData.js';
-import {
-  pressButton,
-  renderDictionary,
-  selectMenuItem,
-} from '../support/userDataScreens.js';
+import {renderDictionary, selectMenuItem} from '../support/userDataScreens.js';
 
 const LINES = [
   '柚安\tㄧㄡˋ ㄢ',
