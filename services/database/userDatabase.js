@@ -3,10 +3,12 @@ import {isCorruptionError} from './sqliteErrors.js';
 import {runTransaction} from './transaction.js';
 
 // With WAL and NORMAL, a commit does not wait for fsync. secure_delete
-// overwrites deleted text where that costs no extra write.
+// overwrites deleted text where that costs no extra write. The page cache can grow
+// to 16 MB, which holds the search index of 100,000 words.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;
+  PRAGMA cache_size = -16384;
   PRAGMA secure_delete = FAST;`;
 
 /** For one process. Failing storage would otherwise corrupt one new file after another. */
