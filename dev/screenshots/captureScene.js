@@ -6,24 +6,23 @@ const ANIMATION_MS = 700;
 const ACTION_TIMEOUT_MS = 20000;
 const LOAD_TIMEOUT_MS = 180000;
 
-/** Runs in the page: enlarges the app's text as Android's font size setting does. */
+/**
+ * Runs in the page: enlarges the app's text as Android's font size setting does.
+ * Icons and keycaps set their size inline, and keep it.
+ */
 function scaleFonts(fontScale) {
-  function scaleNewElements() {
-    for (const element of document.querySelectorAll(
-      '#bopomelo :is([dir="auto"], input, textarea)',
-    )) {
-      const {fontFamily, fontSize, lineHeight} = getComputedStyle(element);
-      // Text that sets its size inline is fixed-size artwork.
-      if (fontFamily.includes('Raleway') && !element.style.fontSize) {
-        element.style.fontSize = `${parseFloat(fontSize) * fontScale}px`;
-        element.style.lineHeight = `${parseFloat(lineHeight) * fontScale}px`;
+  const {sheet} = document.getElementById('react-native-stylesheet');
+  for (const {selectorText, style} of [...sheet.cssRules]) {
+    for (const property of ['font-size', 'line-height']) {
+      const value = style?.getPropertyValue(property);
+      if (selectorText?.startsWith('.r-') && value.endsWith('px')) {
+        sheet.insertRule(
+          `#bopomelo ${selectorText} {${property}: calc(${value} * ${fontScale})}`,
+          sheet.cssRules.length,
+        );
       }
     }
   }
-  new MutationObserver(scaleNewElements).observe(document, {
-    childList: true,
-    subtree: true,
-  });
 }
 
 /** Returns `{png, errors}` for `scene` in one variant. */
@@ -40,15 +39,13 @@ export async function captureScene({browser, baseURL, scene, variant}) {
   const errors = collectErrors(page);
 
   try {
-    if (fontScale !== 1) {
-      await page.addInitScript(scaleFonts, fontScale);
-    }
     page.setDefaultTimeout(LOAD_TIMEOUT_MS);
     const controls = await openPhone(page, {
       ...scene,
       phone: {fontScale, ...scene.phone},
       settings: {language, ...scene.settings},
     });
+    await page.evaluate(scaleFonts, fontScale);
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     await scene.act?.(controls);
     await page.waitForTimeout(ANIMATION_MS);

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SCREEN_PADDING} from '../../assets/constants/dimensions.js';
+import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import HiddenInput from '../../components/HiddenInput.js';
 import ProgressBar from '../../components/ProgressBar.js';
@@ -13,6 +14,7 @@ import useStepHint from './useStepHint.js';
 
 // Below this height the word and the chart fit together only if the card is compact.
 const MIN_REGULAR_HEIGHT = 420;
+// Below this height, as above soft keys on a square screen, one line stands for both.
 const COMPACT_CARD_HEIGHT = 76;
 
 export default function Drill({lesson, drillIndex, wrongText, onSubmitText}) {
@@ -29,6 +31,11 @@ export default function Drill({lesson, drillIndex, wrongText, onSubmitText}) {
       onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
       contentContainerStyle={styles.content}>
       <HiddenInput onChangeText={onSubmitText} />
+      {height < COMPACT_CARD_HEIGHT && (
+        <AppText variant="label" isBold isCentered style={{height}}>
+          {drill.hanzi} · {hint}
+        </AppText>
+      )}
       {!isCompact && (
         <ProgressBar progress={drillIndex / lesson.drills.length} />
       )}

@@ -39,8 +39,9 @@ export default function HintedKeyChart({letter, hint, maxHeight}) {
     );
   }
 
-  // A Modal would take the focus from the practice field. Without one the tooltip
-  // still uses page coordinates, so its layer is shifted to the page's origin.
+  // A Modal would take the focus from the practice field. Without one, the tooltip
+  // draws within its parent at the anchor's page coordinates, so the anchor is
+  // shifted until those equal its coordinates in the chart.
   return (
     <View
       ref={containerRef}
@@ -50,16 +51,7 @@ export default function HintedKeyChart({letter, hint, maxHeight}) {
       <View
         key={hint}
         onLayout={measureFrame}
-        aria-live="polite"
-        style={[
-          styles.layer,
-          {
-            left: -pageX,
-            top: -pageY,
-            width: pageX + width,
-            height: pageY + hintHeight,
-          },
-        ]}>
+        style={[styles.layer, {height: hintHeight}]}>
         <Tooltip
           key={`${pageX} ${pageY} ${width}`}
           isVisible
@@ -72,14 +64,14 @@ export default function HintedKeyChart({letter, hint, maxHeight}) {
           displayInsets={{
             top: 0,
             bottom: 0,
-            left: pageX,
-            right: windowWidth - pageX - width,
+            left: 0,
+            right: windowWidth - width,
           }}
           parentWrapperStyle={[
             styles.anchor,
             {
-              left: pageX + width * getAnchorRatio(letter),
-              top: pageY + hintHeight,
+              left: width * getAnchorRatio(letter) - pageX,
+              top: hintHeight - pageY,
             },
           ]}
           contentStyle={[styles.bubble, {backgroundColor: colors.text}]}
@@ -97,11 +89,19 @@ export default function HintedKeyChart({letter, hint, maxHeight}) {
 
 const styles = StyleSheet.create({
   container: {alignSelf: 'center', width: '100%'},
-  layer: {pointerEvents: 'none', position: 'absolute'},
+  layer: {
+    left: 0,
+    pointerEvents: 'none',
+    position: 'absolute',
+    right: -2,
+    top: 0,
+  },
   anchor: {height: 1, position: 'absolute', width: 1},
   bubble: {
     borderRadius: CARD_RADIUS,
     paddingHorizontal: 12,
     paddingVertical: 7,
+    // The tooltip would set its measured width, which can round down and cut the text.
+    width: 'auto',
   },
 });

@@ -35,4 +35,14 @@ export default [
         phone.startup.store.setState({status: 'failed', services: null}),
       ),
   },
+  {
+    name: 'app-crash',
+    path: '/',
+    act: ({runInPage}) =>
+      runInPage(({services}) => {
+        // React reports the error that this scene injects.
+        console.error = () => {};
+        services.systemStatus.store.setState(null, true);
+      }),
+  },
 ];
