@@ -1,9 +1,7 @@
 import {useRef, useState} from 'react';
 import {toUserDataError} from '../services/dictionary/userDataError.js';
-import {
-  parseWordForm,
-  suggestWordReading,
-} from '../services/dictionary/wordSchema.js';
+import {suggestWordReading} from '../services/dictionary/readingSuggestions.js';
+import {parseWordForm} from '../services/dictionary/wordSchema.js';
 import useServices from './useServices.js';
 
 /**

@@ -9,7 +9,7 @@ import TaskProgress from '../../components/TaskProgress.js';
 import UndoBar from '../../components/UndoBar.js';
 import useServices from '../../hooks/useServices.js';
 import WordFormModal from '../../modals/WordFormModal.js';
-import {suggestWordReading} from '../../services/dictionary/wordSchema.js';
+import {suggestWordReading} from '../../services/dictionary/readingSuggestions.js';
 import useRunningTask from '../../store/useRunningTask.js';
 import DictionaryMenu from './DictionaryMenu.js';
 import useLearningPause from './useLearningPause.js';

@@ -1,8 +1,9 @@
+import {NEUTRAL_TONE} from '../../engine/zhuyin/symbols.js';
 import {forEachChunk} from '../database/chunks.js';
+import {suggestPreferredReading} from './readingSuggestions.js';
 import {SURNAME_READINGS} from './surnameReadings.js';
 import {countCodePoints, validateHanzi} from './wordSchema.js';
 
-const NEUTRAL_TONE = '˙';
 const MAX_PERSONAL_NAME_LENGTH = 4;
 
 function joinNameParts(...parts) {
@@ -29,25 +30,12 @@ function splitName({familyName, middleName, givenName, fullName}) {
 }
 
 /** A given name has no neutral tone: 子 in 子豪 is ㄗˇ. */
-async function deriveGivenNameReading(givenName, lexicon) {
-  const reading = await lexicon.suggestReading(givenName);
-  if (!reading?.includes(NEUTRAL_TONE)) {
-    return reading;
-  }
-  const characters = Array.from(givenName);
-  const syllables = await Promise.all(
-    reading.split(' ').map(async (syllable, index) => {
-      const alternatives = await lexicon.getCharacterReadings(
-        characters[index],
-      );
-      return (
-        [syllable, ...alternatives].find(
-          candidate => !candidate.endsWith(NEUTRAL_TONE),
-        ) ?? syllable
-      );
-    }),
+function deriveGivenNameReading(givenName, lexicon) {
+  return suggestPreferredReading(
+    lexicon,
+    givenName,
+    syllable => !syllable.endsWith(NEUTRAL_TONE),
   );
-  return syllables.join(' ');
 }
 
 /** Resolves null if the lexicon lacks a character. */

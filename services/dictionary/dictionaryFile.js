@@ -11,6 +11,7 @@ import {createRimeReader} from './formats/rimeFormat.js';
 import {createTableReader} from './formats/tableFormat.js';
 import {isZipArchive, unpackArchive} from './formats/zipArchive.js';
 import {assertFileSize, MAX_WORD_COUNT} from './limits.js';
+import {addTones, suggestReadingForPinyin} from './readingSuggestions.js';
 import {UserDataError} from './userDataError.js';
 import {validateHanzi} from './wordSchema.js';
 
@@ -34,8 +35,8 @@ async function readText(bytes, checkpoint) {
 /**
  * Returns the records of `text` and their reader. `readRecord(record, index)`
  * returns null for a comment or a header, `{skipReason}` for a bad record, or
- * `{hanzi, reading, count?, isForeign?, isReadingOptional?}`, where `isForeign`
- * marks a count on another product's scale.
+ * `{hanzi, reading, count?, isForeign?, isReadingOptional?, isToneless?}`, where
+ * `isForeign` marks a count on another product's scale.
  */
 function detectFormat(text) {
   if (isJsonObject(text)) {
@@ -51,25 +52,38 @@ function detectFormat(text) {
   };
 }
 
-/** Returns `{hanzi, zhuyin, freq}` or `{skipReason}`. A null zhuyin has yet to be derived. */
-function validateRow(row) {
-  const {skipReason, hanzi, reading, isReadingOptional} = row;
+/** Resolves the reading of a row whose `parsedReading` is null or toneless. */
+function deriveReading({hanzi, reading}, parsedReading, lexicon) {
+  if (!lexicon) {
+    throw new UserDataError('lexiconUnavailable');
+  }
+  return parsedReading
+    ? addTones(lexicon, hanzi, parsedReading)
+    : suggestReadingForPinyin(lexicon, hanzi, reading);
+}
+
+/** Resolves `{hanzi, zhuyin, freq}` or `{skipReason}`. */
+async function parseRow(row, lexicon) {
+  const {skipReason, hanzi, reading, isReadingOptional, isToneless} = row;
   const wordError = skipReason ?? validateHanzi(hanzi);
   if (wordError) {
     return {skipReason: wordError};
   }
-  const zhuyin = parseImportedReading(reading, hanzi);
-  return zhuyin || isReadingOptional
+  const parsedReading = parseImportedReading(reading, hanzi);
+  if (!parsedReading && !isReadingOptional) {
+    return {skipReason: 'invalidReading'};
+  }
+  const zhuyin =
+    parsedReading && !isToneless
+      ? parsedReading
+      : await deriveReading(row, parsedReading, lexicon);
+  return zhuyin
     ? {hanzi, zhuyin, freq: toFrequency(row)}
-    : {skipReason: 'invalidReading'};
+    : {skipReason: 'unknownCharacter'};
 }
 
-async function deriveReading(word, lexicon) {
-  if (!lexicon) {
-    throw new UserDataError('lexiconUnavailable');
-  }
-  const zhuyin = await lexicon.suggestReading(word.hanzi);
-  return zhuyin ? {...word, zhuyin} : {skipReason: 'unknownCharacter'};
+function isUndecodedLine(record) {
+  return typeof record === 'string' && UNDECODED_CHARACTER.test(record);
 }
 
 function getPreview(record) {
@@ -91,18 +105,17 @@ export async function parseDictionaryFile({name, bytes}, lexicon, checkpoint) {
   const {records, readRecord} = detectFormat(text);
   const words = [];
   const skippedLines = [];
+  let undecodedLineCount = 0;
 
   await forEachChunk(records, checkpoint, async (chunk, startIndex) => {
     const results = await Promise.all(
       chunk
         .map((record, offset) => readRecord(record, startIndex + offset))
-        .map(row => row && validateRow(row))
-        .map(word =>
-          word?.zhuyin === null ? deriveReading(word, lexicon) : word,
-        ),
+        .map(row => row && parseRow(row, lexicon)),
     );
     results.forEach((result, offset) => {
       if (result?.skipReason) {
+        undecodedLineCount += Number(isUndecodedLine(chunk[offset]));
         skippedLines.push({
           lineNumber: startIndex + offset + 1,
           text: getPreview(chunk[offset]),
@@ -114,7 +127,8 @@ export async function parseDictionaryFile({name, bytes}, lexicon, checkpoint) {
     });
   });
 
-  if (words.length === 0 && UNDECODED_CHARACTER.test(text)) {
+  // Some lines of a Big5 or GBK file are valid UTF-8 by chance.
+  if (undecodedLineCount > words.length) {
     throw new UserDataError('unsupportedEncoding');
   }
   return {words, skippedLines};

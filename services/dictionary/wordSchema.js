@@ -8,6 +8,7 @@ export const WORD_SOURCES = ['manual', 'learned', 'contacts', 'import'];
 const UNPRINTABLE_CHARACTER = /[\p{Cc}\p{Cs}\u2028\u2029\ufffd]/u;
 
 const HAN_WORD = /^\p{Script=Han}+$/u;
+const SYLLABLE_SEPARATOR = /[\s,'-]/;
 
 export function countCodePoints(text) {
   return Array.from(text).length;
@@ -25,21 +26,15 @@ export function validateHanzi(hanzi) {
 }
 
 /**
- * Returns the canonical form of the reading `text`, or null. A word of Han
- * characters prefers one syllable a character; 卡拉OK and emoji are words too.
+ * Returns the canonical form of the reading `text`, or null. Without separators,
+ * a word of Han characters prefers one syllable a character.
  */
 export function parseWordReading(text, hanzi) {
-  const alignedReading = HAN_WORD.test(hanzi)
-    ? parseReading(text, countCodePoints(hanzi))
-    : null;
+  const alignedReading =
+    !SYLLABLE_SEPARATOR.test(text) && HAN_WORD.test(hanzi)
+      ? parseReading(text, countCodePoints(hanzi))
+      : null;
   return alignedReading ?? parseReading(text);
-}
-
-/** Resolves the reading to offer in the word form, or null; the user can still type one. */
-export async function suggestWordReading(lexicon, hanzi) {
-  return lexicon && validateHanzi(hanzi) === null
-    ? lexicon.suggestReading(hanzi).catch(() => null)
-    : null;
 }
 
 /** Adds the derived columns of UserWord. */

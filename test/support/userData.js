@@ -123,3 +123,10 @@ export const wordArbitrary = fc.record({
     .map(syllables => syllables.join(' ')),
   freq: fc.integer({min: 1, max: 999_999}),
 });
+
+/** Imports `lines` into an empty dictionary. Resolves the summary and `getWords`. */
+export async function importLines(lines) {
+  const userData = await createUserData();
+  const summary = await userData.importText(lines.join('\n'));
+  return {...summary, getWords: userData.getWords};
+}

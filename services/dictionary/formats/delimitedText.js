@@ -56,13 +56,18 @@ export function detectDelimiter(lines) {
   );
 }
 
+/** Papa.parse needs a quote to start its field, and the last quote to end the line. */
+function trimQuotedFields(line, delimiter) {
+  return line
+    .replace(new RegExp(`(^|[${delimiter}]) +"`, 'g'), '$1"')
+    .replace(/" +$/, '"');
+}
+
 /** Returns the trimmed fields of one line. */
 export function splitFields(line, delimiter) {
-  // Papa.parse is many times slower than split, and needs a quote to follow its delimiter directly.
+  // Papa.parse is many times slower than split.
   const fields = line.includes('"')
-    ? Papa.parse(line.replaceAll(`${delimiter} "`, `${delimiter}"`), {
-        delimiter,
-      }).data[0]
+    ? Papa.parse(trimQuotedFields(line, delimiter), {delimiter}).data[0]
     : line.split(delimiter);
   return fields.map(field => field.trim().replace(ESCAPE_APOSTROPHE, ''));
 }

@@ -1,18 +1,25 @@
+import {parseReading} from '../../../engine/zhuyin/reading.js';
 import {splitFields} from './delimitedText.js';
 import {isReadingField, isZhuyinField, parseCount} from './fields.js';
 
 const DELIMITERS = ['\t', ',', ';', '，', '|'];
 
+/** A name may have a note after it, as in `詞(phrase)`, but no further letter, as in 詞性. */
 const COLUMN_NAMES = {
-  wordIndex: /^(hanzi|word|phrase|詞|詞語|詞彙|漢字)(\W|$)/i,
-  readingIndex: /^(zhuyin|bopomofo|reading|注音|讀音)(\W|$)/i,
-  countIndex: /^(freq|frequency|count|weight|詞頻|頻率|次數)(\W|$)/i,
+  wordIndex: /^(hanzi|word|phrase|詞[語彙條組]?|[單字]詞|[漢單]字)(?!\p{L})/iu,
+  readingIndex: /^(zhuyin|bopomofo|reading|注音(符號|一式)?|讀音)(?!\p{L})/iu,
+  countIndex:
+    /^(freq|frequency|count|weight|詞頻|(使用)?(頻率|次數))(?!\p{L})/iu,
 };
 
+/** vChewing marks some rows with a comment after the reading or its weight. */
+const TRAILING_COMMENT = /([ㄅ-ㄩˉˊˇˋ˙](\s+-?[\d.]+)?)\s+#.*/;
 const TRAILING_COUNT = /\s(-?[\d.]+)$/;
-const TRAILING_READING = /\s([ㄅ-ㄩ˙][ㄅ-ㄩˉˊˇˋ˙\s-]*)$/;
+const TRAILING_READING = /\s([ㄅ-ㄩ˙][ㄅ-ㄩˉˊˇˋ˙\s,-]*)$/;
 /** Keeps the start of a damaged reading from being taken for part of the word. */
 const SEVERAL_FIELDS = /[,;|].|[\s，].*[ㄅ-ㄩ]/;
+const TRAILING_ZHUYIN = /[ㄅ-ㄩˉˊˇˋ˙]$/;
+const HAN_CHARACTERS = /\p{Script=Han}/gu;
 
 /** Returns the first non-null `readFields(fields)` among the delimiters in `line`. */
 function tryDelimiters(line, delimiters, readFields) {
@@ -26,13 +33,21 @@ function tryDelimiters(line, delimiters, readFields) {
   return null;
 }
 
+/** Returns the index of the shortest match, so `word` wins over `word id`, or -1. */
+function findColumnIndex(fields, namePattern) {
+  const [name] = fields
+    .filter(field => namePattern.test(field))
+    .sort((first, second) => first.length - second.length);
+  return fields.indexOf(name);
+}
+
 /** Returns `{wordIndex, readingIndex, countIndex}` if `line` names the columns, else null. */
 export function parseHeader(line) {
   return tryDelimiters(line, [...DELIMITERS, ' '], fields => {
     const header = Object.fromEntries(
       Object.entries(COLUMN_NAMES).map(([key, pattern]) => [
         key,
-        fields.findIndex(field => pattern.test(field)),
+        findColumnIndex(fields, pattern),
       ]),
     );
     return header.wordIndex >= 0 && header.readingIndex >= 0 ? header : null;
@@ -61,6 +76,21 @@ function isCountField(field) {
   return !Number.isNaN(parseCount(field));
 }
 
+/** True for 文旦：ㄨㄣˊ with the reading ㄉㄢˋ, and false for 好ㄉ with ㄏㄠˇ ㄉㄜ˙. */
+function includesStartOfReading(hanzi, reading) {
+  return (
+    TRAILING_ZHUYIN.test(hanzi) &&
+    parseReading(reading)?.split(' ').length <
+      hanzi.match(HAN_CHARACTERS)?.length
+  );
+}
+
+/** Zhuyin wins over a Pinyin column beside it. */
+function findReadingIndex(fields) {
+  const zhuyinIndex = fields.findLastIndex(isZhuyinField);
+  return zhuyinIndex > 0 ? zhuyinIndex : fields.findLastIndex(isReadingField);
+}
+
 /** Finds the word, the reading and an optional count, whatever their order. */
 function readUnnamedFields(allFields) {
   const fields = allFields.filter(field => field !== '');
@@ -69,7 +99,7 @@ function readUnnamedFields(allFields) {
     const [hanzi, reading, countField] = allFields;
     return createRow({hanzi, reading, countField});
   }
-  const readingIndex = fields.findLastIndex(isReadingField);
+  const readingIndex = findReadingIndex(fields);
   if (readingIndex < 0) {
     return null;
   }
@@ -82,20 +112,32 @@ function readUnnamedFields(allFields) {
     fields.findIndex(field => !isCountField(field)),
     0,
   );
-  const [hanzi] = fields.splice(wordIndex, 1);
+  const [hanzi = ''] = fields.splice(wordIndex, 1);
+  if (includesStartOfReading(hanzi, reading)) {
+    return null;
+  }
   return createRow({
     hanzi,
     reading,
-    countField: fields.findLast(isCountField) ?? fields[0],
+    countField:
+      fields.findLast(isCountField) ??
+      fields.find(field => !isReadingField(field)),
     isCountFirst: readingIndex > fields.length,
   });
 }
 
 /** Reads `word reading [weight]` or Chewing's `word count reading`. A word may contain spaces. */
 function readSpacedLine(line) {
-  const [wordAndReading, trailingCount] = line.trim().split(TRAILING_COUNT);
+  const [wordAndReading, trailingCount] = line
+    .replace(TRAILING_COMMENT, '$1')
+    .trim()
+    .split(TRAILING_COUNT);
   const [prefix, reading] = wordAndReading.split(TRAILING_READING);
-  if (reading === undefined || SEVERAL_FIELDS.test(prefix.trim())) {
+  if (
+    reading === undefined ||
+    SEVERAL_FIELDS.test(prefix.trim()) ||
+    includesStartOfReading(prefix.trim(), reading)
+  ) {
     return null;
   }
   // Chewing never joins syllables with hyphens.
