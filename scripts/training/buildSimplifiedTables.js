@@ -1,42 +1,80 @@
-// Writes assets/data/simplified.json from OpenCC's Taiwan-to-mainland tables.
+// Writes the Traditional-to-Simplified tables from OpenCC's, and the list
+// of characters by which training recognizes Simplified text.
 
 import {writeFileSync} from 'node:fs';
+import {createMultibyteEncoder} from '@exodus/bytes/multi-byte.js';
 import {Converter, Locale} from 'opencc-js';
 
-const OUTPUT_URL = new URL(
+const TABLES_URL = new URL(
   '../../assets/data/simplified.json',
+  import.meta.url,
+);
+const SIMPLIFIED_ONLY_URL = new URL(
+  './corpus/simplifiedOnly.json',
   import.meta.url,
 );
 const HAN_CHARACTER = /\p{Unified_Ideograph}/u;
 const CODE_POINT_LIMIT = 0x33000;
 
+/** Words that keep 著, as it is read ㄓㄨˋ, and that OpenCC's tables lack. */
+const ADDED_PHRASES =
+  '原著 卓著 土著 專著 撰著 編著 譯著 論著 遺著 著有 見微知著'.split(' ');
+
 const convertToSimplified = Converter({from: 'tw', to: 'cn'});
 const convertToTaiwanStandard = Converter({from: 't', to: 'tw'});
 
-/** Returns the conversions of `texts` that differ from `convertByDefault`. */
-function listExceptions(texts, convertByDefault) {
-  return Object.fromEntries(
-    texts
-      .map(text => [text, convertToSimplified(text)])
-      .filter(([text, simplified]) => simplified !== convertByDefault(text)),
-  );
+const encodeBig5 = createMultibyteEncoder('big5');
+
+/** Simplified forms such as 后 and 面 are Traditional too, and Big5 has those. */
+function isSimplifiedOnly(character) {
+  try {
+    encodeBig5(character);
+    return false;
+  } catch {
+    return true;
+  }
 }
 
-const hanCharacters = Array.from({length: CODE_POINT_LIMIT}, (_, codePoint) =>
-  String.fromCodePoint(codePoint),
-).filter(character => HAN_CHARACTER.test(character));
-const characters = listExceptions(hanCharacters, character => character);
+function writeJson(url, value) {
+  writeFileSync(url, `${JSON.stringify(value, null, 2)}\n`);
+}
 
-// An OpenCC dictionary is one string: "source target|source target".
-const dictionaryKeys = [Locale.from.tw, Locale.to.cn]
-  .flat(2)
-  .flatMap(dictionary => dictionary.split('|'))
-  .map(entry => convertToTaiwanStandard(entry.split(' ')[0]));
-const phrases = listExceptions(dictionaryKeys.sort(), phrase =>
-  [...phrase].map(character => characters[character] ?? character).join(''),
+function listCharacterConversions() {
+  return Array.from({length: CODE_POINT_LIMIT}, (_, codePoint) =>
+    String.fromCodePoint(codePoint),
+  )
+    .filter(character => HAN_CHARACTER.test(character))
+    .map(character => [character, convertToSimplified(character)])
+    .filter(([character, simplified]) => simplified !== character);
+}
+
+/** An OpenCC dictionary is one string: "source target|source target". */
+function listOpenCcConversions() {
+  return [Locale.from.tw, Locale.to.cn]
+    .flat(2)
+    .flatMap(dictionary => dictionary.split('|'))
+    .map(entry => convertToTaiwanStandard(entry.split(' ')[0]))
+    .map(phrase => [phrase, convertToSimplified(phrase)]);
+}
+
+function listAddedConversions() {
+  return ADDED_PHRASES.map(phrase => [
+    phrase,
+    convertToSimplified(phrase).replace('着', '著'),
+  ]);
+}
+
+const characters = Object.fromEntries(listCharacterConversions());
+const convertCharacters = phrase =>
+  [...phrase].map(character => characters[character] ?? character).join('');
+const phrases = Object.fromEntries(
+  [...listOpenCcConversions(), ...listAddedConversions()]
+    .filter(([phrase, simplified]) => simplified !== convertCharacters(phrase))
+    .sort(),
 );
 
-writeFileSync(
-  OUTPUT_URL,
-  `${JSON.stringify({characters, phrases}, null, 2)}\n`,
+writeJson(TABLES_URL, {characters, phrases});
+writeJson(
+  SIMPLIFIED_ONLY_URL,
+  Object.values(characters).filter(isSimplifiedOnly).join(''),
 );

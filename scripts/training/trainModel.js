@@ -9,7 +9,7 @@ import {buildVocabulary} from './lexicon/buildVocabulary.js';
  */
 export function trainModel({sources, dictionaries, settings}) {
   const vocabulary = buildVocabulary(
-    sources.map(source => ({...source, text: extractClauses(source.text)})),
+    sources.map(source => ({...source, text: extractClauses(source)})),
     dictionaries,
     settings.newWordCriteria,
   );

@@ -1,130 +1,140 @@
+/**
+ * The language model: a weighted sum of the costs of a trigram model and a
+ * small network. Scoring allocates nothing.
+ *
+ * A state is STATE_LENGTH slots of the caller's Int32Array, at `offset`.
+ */
+
 import {
-  BOUNDARY_TOKEN,
-  CHARACTER_ORDER,
+  BOUNDARY_ROW,
+  FIRST_WORD_ROW,
   LANGUAGE_MODEL_FORMAT,
-  NGRAM_TABLE_FORMAT,
   STEPS_PER_NAT,
-  WORD_ORDER,
 } from './format.js';
-import {createNgramScorer, NO_NODE} from './ngramTable.js';
+import {
+  createNetworkScorer,
+  NETWORK_STATE_LENGTH,
+  SCORE_PER_NAT,
+} from './networkScorer.js';
+import {createNgramScorer, NGRAM_STATE_LENGTH} from './ngramTable.js';
 import {readSections} from './sections.js';
 
-/** Costs are integers: -ln(probability) times this. */
+/** Costs are non-negative integers: -ln(probability) times this. */
 export const COST_PER_NAT = 100;
+/** Stands for a word outside the lexicon. */
 export const UNKNOWN_WORD_ID = -1;
+/** Stands for a run of Latin letters or digits. */
+export const FOREIGN_WORD_ID = -2;
 
-const CHARACTER_SLOT = WORD_ORDER - 1;
-export const STATE_LENGTH = CHARACTER_SLOT + CHARACTER_ORDER - 1;
+const NETWORK_SLOT = NGRAM_STATE_LENGTH;
+export const STATE_LENGTH = NETWORK_SLOT + NETWORK_STATE_LENGTH;
 
 const COST_PER_STEP = COST_PER_NAT / STEPS_PER_NAT;
-const WORD_WEIGHT = 6;
-const CHARACTER_WEIGHT = 4;
 
+/** The network's score is relative to the unigram cost. `perWord` is in nats. */
+const WEIGHTS = {trigram: 0.5, network: 0.6, unigram: 0.42, perWord: 0.2};
+
+// The weights in fixed point, since an interpreter may allocate each fraction.
+const FRACTION_BITS = 12;
+const scaleWeight = (weight, unitsPerNat) =>
+  Math.round((weight * (COST_PER_NAT << FRACTION_BITS)) / unitsPerNat);
+const TRIGRAM_FACTOR = scaleWeight(WEIGHTS.trigram, STEPS_PER_NAT);
+const UNIGRAM_FACTOR = scaleWeight(WEIGHTS.unigram, STEPS_PER_NAT);
+const NETWORK_FACTOR = scaleWeight(WEIGHTS.network, SCORE_PER_NAT);
+const PER_WORD_TERM = scaleWeight(WEIGHTS.perWord, 1);
+
+/** Opens `bytes` without copying. Throws if they are truncated or of another version. */
 export function openLanguageModel(bytes) {
   const sections = readSections(bytes, LANGUAGE_MODEL_FORMAT);
-  const {wordTokens, wordCosts, unigramCosts, spellingStarts, spellings} =
+  const {wordTokens, wordCosts, unigramCosts} = sections;
+  const {predictionStarts, predictionTokens, completionCosts, tokenWordIds} =
     sections;
-  const {tokenWordIds, predictionFlags} = sections;
-  const wordTable = readSections(sections.wordTable, NGRAM_TABLE_FORMAT);
-  const appendWordToken = createNgramScorer(wordTable, WORD_ORDER);
-  const appendCharacterToken = createNgramScorer(
-    readSections(sections.characterTable, NGRAM_TABLE_FORMAT),
-    CHARACTER_ORDER,
-  );
+  const ngrams = createNgramScorer(sections);
+  const network = createNetworkScorer(sections);
   const discardedState = new Int32Array(STATE_LENGTH);
 
+  /** Writes the state at the start of a clause. */
   function writeStartState(states, offset) {
-    states.fill(NO_NODE, offset, offset + STATE_LENGTH);
-    states[offset] = BOUNDARY_TOKEN;
-    states[offset + CHARACTER_SLOT] = BOUNDARY_TOKEN;
+    ngrams.writeStartState(states, offset);
+    network.writeStartState(states, offset + NETWORK_SLOT);
   }
 
   function getUnigramCost(wordId) {
-    return unigramCosts[wordId + 1] * COST_PER_STEP;
+    return unigramCosts[FIRST_WORD_ROW + wordId] * COST_PER_STEP;
   }
 
+  /** A fast approximation of `appendWord`, from the trigrams alone. */
   function estimateCost(states, offset, wordId) {
-    const row = wordId + 1;
-    return (
-      (appendWordToken(states, offset, wordTokens[row], discardedState, 0) +
-        wordCosts[row]) *
-      COST_PER_STEP
-    );
-  }
-
-  function appendWord(states, offset, wordId, nextStates, nextOffset) {
-    const row = wordId + 1;
-    const wordSteps =
-      appendWordToken(states, offset, wordTokens[row], nextStates, nextOffset) +
-      wordCosts[row];
-    const characterOffset = nextOffset + CHARACTER_SLOT;
-    const start = spellingStarts[row];
-    const end = spellingStarts[row + 1];
-    let characterSteps = appendCharacterToken(
-      states,
-      offset + CHARACTER_SLOT,
-      spellings[start],
-      nextStates,
-      characterOffset,
-    );
-    for (let index = start + 1; index < end; index++) {
-      characterSteps += appendCharacterToken(
-        nextStates,
-        characterOffset,
-        spellings[index],
-        nextStates,
-        characterOffset,
-      );
-    }
-    return wordSteps * WORD_WEIGHT + characterSteps * CHARACTER_WEIGHT;
-  }
-
-  function getEndCost(states, offset) {
-    const wordSteps = appendWordToken(
+    const row = FIRST_WORD_ROW + wordId;
+    const tokenCost = ngrams.appendToken(
       states,
       offset,
-      BOUNDARY_TOKEN,
-      discardedState,
+      wordTokens[row],
+      null,
       0,
     );
-    const characterSteps = appendCharacterToken(
-      states,
-      offset + CHARACTER_SLOT,
-      BOUNDARY_TOKEN,
-      discardedState,
-      0,
-    );
-    return wordSteps * WORD_WEIGHT + characterSteps * CHARACTER_WEIGHT;
+    return (tokenCost + wordCosts[row]) * COST_PER_STEP;
   }
 
+  /** Returns the word's cost and writes the next state, in place if asked. */
+  function appendWord(states, offset, wordId, nextStates, nextOffset) {
+    const row = FIRST_WORD_ROW + wordId;
+    const tokenCost = ngrams.appendToken(
+      states,
+      offset,
+      wordTokens[row],
+      nextStates,
+      nextOffset,
+    );
+    const networkOffset = offset + NETWORK_SLOT;
+    const networkScore = network.getScore(states, networkOffset, row);
+    network.writeNextState(
+      states,
+      networkOffset,
+      row,
+      nextStates,
+      nextOffset + NETWORK_SLOT,
+    );
+    const cost =
+      TRIGRAM_FACTOR * (tokenCost + wordCosts[row]) +
+      UNIGRAM_FACTOR * unigramCosts[row] -
+      NETWORK_FACTOR * networkScore +
+      PER_WORD_TERM;
+    return cost > 0 ? cost >> FRACTION_BITS : 0;
+  }
+
+  /** The cost of ending the clause in this state. */
+  function getEndCost(states, offset) {
+    return appendWord(
+      states,
+      offset,
+      BOUNDARY_ROW - FIRST_WORD_ROW,
+      discardedState,
+      0,
+    );
+  }
+
+  /** Ranks the words that training allows after the last one, best first. */
   function getNextWordIds(states, offset, count) {
-    const {tokens, costs, childStarts} = wordTable;
-    const wordIds = new Set();
-    for (let slot = WORD_ORDER - 2; slot >= 0; slot--) {
-      const context = states[offset + slot];
-      if (context === NO_NODE) {
-        continue;
-      }
-      const nodes = [];
-      for (
-        let node = childStarts[context];
-        node < childStarts[context + 1];
-        node++
-      ) {
-        if (predictionFlags[node >> 3] & (1 << (node & 7))) {
-          nodes.push(node);
-        }
-      }
-      nodes.sort(
-        (first, second) => costs[first] - costs[second] || first - second,
+    const token = ngrams.getLastToken(states, offset);
+    const predictions = [];
+    const end = predictionStarts[token + 1];
+    for (let index = predictionStarts[token]; index < end; index++) {
+      const wordId = tokenWordIds[predictionTokens[index]];
+      const cost = Math.min(
+        appendWord(states, offset, wordId, discardedState, 0),
+        completionCosts[index] * COST_PER_STEP,
       );
-      nodes.forEach(node => wordIds.add(tokenWordIds[tokens[node]]));
+      predictions.push({wordId, cost});
     }
-    return [...wordIds].slice(0, count);
+    return predictions
+      .sort((first, second) => first.cost - second.cost)
+      .slice(0, count)
+      .map(prediction => prediction.wordId);
   }
 
   return {
-    wordCount: wordTokens.length - 1,
+    wordCount: wordTokens.length - FIRST_WORD_ROW,
     writeStartState,
     getUnigramCost,
     estimateCost,

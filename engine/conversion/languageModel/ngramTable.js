@@ -1,4 +1,6 @@
-// A back-off n-gram model stored as a trie in parallel arrays.
+// A back-off trigram model stored as a trie in parallel arrays.
+
+import {BOUNDARY_TOKEN, CONTEXT_BLOCK_BITS} from './format.js';
 
 export const NO_NODE = -1;
 
@@ -21,33 +23,54 @@ export function findChild(tokens, childStarts, parent, token) {
 }
 
 /**
- * Returns `appendToken(states, offset, token, nextStates, nextOffset)`, which
- * gives the cost of `token` in steps and writes the next context, in place if
- * asked. A context is `order - 1` slots: the nodes of the last token, the last
- * two tokens and so on, with NO_NODE after the longest that the table holds.
+ * Only a node with children is a context, with a back-off weight and a child
+ * range. Returns the context of `node`, or NO_NODE. A unigram's is its token.
  */
-export function createNgramScorer(
-  {tokens, costs, backoffs, childStarts},
-  order,
-) {
-  const contextLength = order - 1;
+export function getContext(contextRanks, blockContexts, node) {
+  const rank = contextRanks[node];
+  return rank > 0
+    ? blockContexts[node >> CONTEXT_BLOCK_BITS] + rank - 1
+    : NO_NODE;
+}
 
-  return function appendToken(states, offset, token, nextStates, nextOffset) {
-    let node = token;
-    let cost = costs[token];
-    for (let slot = 0; slot < contextLength; slot++) {
-      const context = states[offset + slot];
-      nextStates[nextOffset + slot] = node;
-      if (context < 0) {
-        node = context;
-        continue;
-      }
-      // The table holds the suffix of each n-gram, so one miss ends the search.
-      if (node >= 0) {
-        node = findChild(tokens, childStarts, context, token);
-      }
-      cost = node >= 0 ? costs[node] : cost + backoffs[context];
+/** A state holds the contexts of the last token and of the last two. */
+export const NGRAM_STATE_LENGTH = 2;
+
+export function createNgramScorer(table) {
+  const {tokens, costs, contextRanks, blockContexts, backoffs, childStarts} =
+    table;
+
+  function writeStartState(states, offset) {
+    states[offset] = BOUNDARY_TOKEN;
+    states[offset + 1] = NO_NODE;
+  }
+
+  /** Returns the cost of `token` in steps. `nextStates` may be `states`, or null. */
+  function appendToken(states, offset, token, nextStates, nextOffset) {
+    const shortContext = states[offset];
+    const longContext = states[offset + 1];
+    const bigram = findChild(tokens, childStarts, shortContext, token);
+    const hasBigram = bigram !== NO_NODE;
+    if (nextStates !== null) {
+      nextStates[nextOffset] = token;
+      nextStates[nextOffset + 1] = hasBigram
+        ? getContext(contextRanks, blockContexts, bigram)
+        : NO_NODE;
     }
-    return cost;
-  };
+    const cost = hasBigram
+      ? costs[bigram]
+      : backoffs[shortContext] + costs[token];
+    if (longContext === NO_NODE) {
+      return cost;
+    }
+    // The table holds a trigram only with its last bigram.
+    const trigram = hasBigram
+      ? findChild(tokens, childStarts, longContext, token)
+      : NO_NODE;
+    return trigram === NO_NODE ? backoffs[longContext] + cost : costs[trigram];
+  }
+
+  const getLastToken = (states, offset) => states[offset];
+
+  return {writeStartState, appendToken, getLastToken};
 }

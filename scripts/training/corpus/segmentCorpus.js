@@ -1,8 +1,15 @@
 import {createSegmenter} from './segmenter.js';
 
 const ITERATION_COUNT = 2;
+const MAX_FORUM_RATIO = 2;
 
-function countWords(sources, priorCounts) {
+/** Limits the forum's part of `count` to a multiple of the rest, `editedCount`. */
+export function limitForumCount(count, editedCount) {
+  return Math.min(count, (1 + MAX_FORUM_RATIO) * editedCount);
+}
+
+/** Adds the weighted occurrences in segmented `sources` to `priorCounts`. */
+export function countWords(sources, priorCounts) {
   const counts = Float64Array.from(priorCounts);
   for (const {wordIndexes, weight} of sources) {
     for (let position = 0; position < wordIndexes.length; position++) {

@@ -1,38 +1,70 @@
 import {COST_PER_NAT} from '../../../engine/conversion/languageModel/languageModel.js';
-import {normalizeVariants} from '../corpus/variants.js';
-import {createReadingEstimator} from './readings.js';
+import {countWords, limitForumCount} from '../corpus/segmentCorpus.js';
+import {getSpellingShare, normalizeVariants} from '../corpus/variants.js';
+import {createReadingEstimator} from './wordReadings.js';
 
-/** How often a variant spelling (臺灣) is meant, relative to the usual one. */
-const VARIANT_SHARE = 0.01;
+/**
+ * People spell names and new words character by character, so a character's
+ * freq includes this share of its occurrences inside longer words.
+ */
+const COMPOUND_SHARE = 0.15;
 
 /**
  * Lists the lexicon's words in code-unit order, which defines their ids, as
- * `{hanzi, wordIndex, share, count, readings}`. `wordIndex` is the corpus word
- * in its usual spelling, and `share` this spelling's part of its occurrences.
+ * `{hanzi, wordIndex, count, generalCount, readings}`. `wordIndex` is the corpus
+ * word in its usual spelling. `generalCount` limits the forum's part.
  */
-export function buildLexicon({corpus, newWords}, {chewing, terra}) {
+export function buildLexicon({corpus, newWords}, dictionaries) {
   const {words, counts} = corpus;
   const wordIndexes = new Map(words.map((word, index) => [word, index]));
-  const estimateReadings = createReadingEstimator({
-    chewing,
-    terra,
+  const estimateReadings = createReadingEstimator(dictionaries, {
     newWords,
     wordCounts: new Map(words.map((word, index) => [word, counts[index]])),
   });
-  return [...new Set([...chewing.keys(), ...words])].sort().map(hanzi => {
+  const forumCounts = countWords(
+    corpus.sources.filter(source => source.isForum),
+    words.map(() => 0),
+  );
+  const spellings = new Set([...dictionaries.chewing.keys(), ...words]);
+  return [...spellings].sort().map(hanzi => {
     const wordIndex = wordIndexes.get(normalizeVariants(hanzi));
-    const share = words[wordIndex] === hanzi ? 1 : VARIANT_SHARE;
+    const share = getSpellingShare(hanzi);
     const count = counts[wordIndex] * share;
-    return {hanzi, wordIndex, share, count, readings: estimateReadings(hanzi)};
+    const editedCount = count - forumCounts[wordIndex] * share;
+    const generalCount = limitForumCount(count, editedCount);
+    const readings = estimateReadings(hanzi);
+    return {hanzi, wordIndex, count, generalCount, readings};
   });
+}
+
+/** Returns character + syllable -> occurrences inside longer words. */
+function countCompoundOccurrences(lexicon) {
+  const counts = new Map();
+  for (const {hanzi, generalCount, readings} of lexicon) {
+    const [mainReading] = readings.keys();
+    const syllables = mainReading.split(' ');
+    if (syllables.length > 1) {
+      [...hanzi].forEach((character, index) => {
+        const key = character + syllables[index];
+        counts.set(key, (counts.get(key) ?? 0) + generalCount);
+      });
+    }
+  }
+  return counts;
 }
 
 /** Returns the text of data/lexicon.tsv: hanzi, zhuyin, freq, reading cost. */
 export function formatLexicon(lexicon) {
+  const compoundCounts = countCompoundOccurrences(lexicon);
   return lexicon
-    .flatMap(({hanzi, count, readings}) =>
+    .flatMap(({hanzi, generalCount, readings}) =>
       [...readings].map(([zhuyin, probability]) => {
-        const freq = Math.round(Math.log1p(count * probability));
+        const compoundCount = compoundCounts.get(hanzi + zhuyin) ?? 0;
+        const freq = Math.round(
+          Math.log1p(
+            generalCount * probability + COMPOUND_SHARE * compoundCount,
+          ),
+        );
         const readingCost = Math.round(-Math.log(probability) * COST_PER_NAT);
         return `${hanzi}\t${zhuyin}\t${freq}\t${readingCost}\n`;
       }),

@@ -1,4 +1,8 @@
 import {
+  BOUNDARY_TOKEN,
+  RARE_TOKEN,
+} from '../../../engine/conversion/languageModel/format.js';
+import {
   assignTokens,
   createWordStream,
   FIRST_WORD_TOKEN,
@@ -7,21 +11,30 @@ import {countNgrams} from '../ngrams/countNgrams.js';
 
 const MAX_PART_COUNT = 3;
 
-/** Returns the count of each n-gram's most frequent extension by one word. */
-function countTopExtensions({levelStarts, tokens, parents, suffixes, counts}) {
-  const topCounts = new Uint32Array(levelStarts.at(-2));
-  const firstTokens = tokens.slice();
-  for (let node = levelStarts[1]; node < tokens.length; node++) {
-    const [parent, suffix] = [parents[node], suffixes[node]];
-    firstTokens[node] = firstTokens[parent];
-    if (tokens[node] >= FIRST_WORD_TOKEN) {
-      topCounts[parent] = Math.max(topCounts[parent], counts[node]);
-    }
-    if (firstTokens[node] >= FIRST_WORD_TOKEN) {
-      topCounts[suffix] = Math.max(topCounts[suffix], counts[node]);
+/**
+ * For each n-gram, counts its most frequent extension by one word, and how
+ * often it starts and ends a clause.
+ */
+function countNeighbours({levelStarts, tokens, parents, suffixes, counts}) {
+  const topExtensionCounts = new Uint32Array(levelStarts.at(-2));
+  const startCounts = topExtensionCounts.slice();
+  const endCounts = topExtensionCounts.slice();
+
+  function addNeighbour(node, token, count, boundaryCounts) {
+    if (token === BOUNDARY_TOKEN) {
+      boundaryCounts[node] = count;
+    } else if (token !== RARE_TOKEN && count > topExtensionCounts[node]) {
+      topExtensionCounts[node] = count;
     }
   }
-  return topCounts;
+
+  const firstTokens = tokens.slice();
+  for (let node = levelStarts[1]; node < tokens.length; node++) {
+    firstTokens[node] = firstTokens[parents[node]];
+    addNeighbour(parents[node], tokens[node], counts[node], endCounts);
+    addNeighbour(suffixes[node], firstTokens[node], counts[node], startCounts);
+  }
+  return {topExtensionCounts, startCounts, endCounts};
 }
 
 function listTokens({levelStarts, tokens, parents}, node) {
@@ -49,7 +62,8 @@ function measureAssociation(trie, node, firstToken, totalCount) {
  *
  * `criteria.listed` applies to a run that is in `listedWords`, and
  * `criteria.unlisted` to any other. `minEditedCount` counts occurrences outside
- * forum text. `maxExtensionShare` rejects fragments of a longer word.
+ * forum text. `maxExtensionShare` and `minBoundaryShare` reject fragments, which
+ * keep to one neighbour, or never start or never end a clause.
  */
 export function discoverWords(corpus, listedWords, criteria) {
   const assignment = assignTokens(corpus.counts);
@@ -59,7 +73,7 @@ export function discoverWords(corpus, listedWords, criteria) {
   );
   const trie = countNgrams(stream, MAX_PART_COUNT + 1);
   const {levelStarts, counts, weights: editedCounts} = trie;
-  const topExtensionCounts = countTopExtensions(trie);
+  const {topExtensionCounts, startCounts, endCounts} = countNeighbours(trie);
   const knownWords = new Set(corpus.words);
   const newWords = new Map();
   for (let node = levelStarts[1]; node < levelStarts[MAX_PART_COUNT]; node++) {
@@ -77,6 +91,8 @@ export function discoverWords(corpus, listedWords, criteria) {
       count >= limits.minCount &&
       editedCounts[node] >= limits.minEditedCount &&
       topExtensionCounts[node] <= count * limits.maxExtensionShare &&
+      Math.min(startCounts[node], endCounts[node]) >=
+        count * limits.minBoundaryShare &&
       measureAssociation(trie, node, tokens[0], stream.tokens.length) >=
         limits.minAssociation;
     if (isWord && !knownWords.has(hanzi)) {

@@ -46,7 +46,7 @@ function visitNgrams(tokens, positions, order, visit) {
 }
 
 /** Returns each context's first child, given each node's parent in trie order. */
-export function indexChildren(parents, levelStarts) {
+function indexChildren(parents, levelStarts) {
   const childStarts = new Uint32Array(levelStarts.at(-2) + 1);
   childStarts[0] = levelStarts[1];
   for (let node = levelStarts[1]; node < parents.length; node++) {

@@ -3,7 +3,7 @@ const MIN_DISCOUNT = 0.1;
 const MAX_DISCOUNT_SHARE = 0.95;
 
 /** Chen and Goodman's discounts, indexed by count: 1, 2, and 3 or more. */
-function estimateDiscounts(counts, discountScale) {
+function estimateDiscounts(counts) {
   const countsOfCounts = new Float64Array(MAX_DISCOUNTED_COUNT + 2).fill(1);
   for (let index = 0; index < counts.length; index++) {
     if (counts[index] < countsOfCounts.length) {
@@ -13,7 +13,7 @@ function estimateDiscounts(counts, discountScale) {
   const base = countsOfCounts[1] / (countsOfCounts[1] + 2 * countsOfCounts[2]);
   return Float64Array.from({length: MAX_DISCOUNTED_COUNT + 1}, (_, count) => {
     const ratio = countsOfCounts[count + 1] / countsOfCounts[count];
-    const discount = discountScale * (count - (count + 1) * base * ratio);
+    const discount = count - (count + 1) * base * ratio;
     return Math.min(
       Math.max(discount, MIN_DISCOUNT),
       MAX_DISCOUNT_SHARE * count,
@@ -26,7 +26,7 @@ function estimateDiscounts(counts, discountScale) {
  * after discounting. A kept n-gram passes one average occurrence to its
  * suffix. A pruned one passes all of them, since the suffix now predicts them.
  */
-function discountWeights(trie, isKept, discountScale) {
+function discountWeights(trie, isKept) {
   const {levelStarts, suffixes} = trie;
   const counts = new Uint32Array(trie.counts.length);
   const weights = new Float64Array(counts.length);
@@ -40,10 +40,7 @@ function discountWeights(trie, isKept, discountScale) {
         weights[node] = trie.weights[node];
       }
     }
-    const discounts = estimateDiscounts(
-      counts.subarray(start, end),
-      discountScale,
-    );
+    const discounts = estimateDiscounts(counts.subarray(start, end));
     for (let node = start; node < end; node++) {
       const count = counts[node];
       if (isKept[node] && count > 0) {
@@ -73,13 +70,9 @@ function sumRange(values, start, end) {
  * P(last token | the others) for each node of `trie`, and the back-off weight
  * of each context. `isKept` flags the nodes that pruning leaves.
  */
-export function estimateKneserNey(trie, {isKept, discountScale}) {
+export function estimateKneserNey(trie, isKept) {
   const {levelStarts, childStarts, suffixes} = trie;
-  const {weights, discountedWeights} = discountWeights(
-    trie,
-    isKept,
-    discountScale,
-  );
+  const {weights, discountedWeights} = discountWeights(trie, isKept);
   const tokenCount = levelStarts[1];
   const probabilities = new Float32Array(weights.length);
 
