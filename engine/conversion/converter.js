@@ -1,12 +1,15 @@
 // Converts the key runs of the phonetic box into candidates. See docs/conversion.md.
 
-import {createCandidate, getPathArcs} from './candidates/candidate.js';
+import {createCandidate} from './candidates/candidate.js';
 import {createCandidateList} from './candidates/candidateList.js';
-import {formatPinyin, listSymbols} from './candidates/phoneticText.js';
+import {
+  formatPinyin,
+  getDisplayedArcs,
+  listSymbols,
+} from './candidates/phoneticText.js';
 import {predictWords} from './candidates/prediction.js';
 import {getTopRankFrequency} from './candidates/wordRanking.js';
 import {expandKeyRuns, getRemainingKeyRuns} from './lattice/keyPresses.js';
-import {traceLiteralArcs} from './lattice/literalParse.js';
 import {createLatticeCache} from './search/latticeCache.js';
 import {createUserLexicon} from './userLexicon.js';
 import {createUserModel} from './userModel.js';
@@ -30,10 +33,10 @@ function createInvalidConversion(keyRuns) {
   };
 }
 
-function createConversion(keyRuns, presses, lattice, lexicon) {
+function createConversion({keyRuns, presses, options}, lattice, lexicon) {
   const {count, getPaths} = createCandidateList(lattice, lexicon);
   const [firstPath = []] = getPaths(0, 1);
-  const arcs = traceLiteralArcs(lattice, getPathArcs(firstPath));
+  const arcs = getDisplayedArcs(lattice, firstPath, options);
 
   function toCandidate(path) {
     return createCandidate(path, lexicon, end =>
@@ -62,7 +65,10 @@ export function createConverter({conversionData, userLexicon}) {
   let cacheKey = null;
   let getLattice = null;
 
-  /** With `userWordsOn` false, the user's words and bigrams are left out. */
+  /**
+   * `previousWords` are the texts of the last committed words, oldest first. With
+   * `userWordsOn` false, the user's words and bigrams are left out.
+   */
   function convert(
     keyRuns,
     {previousWords = [], userWordsOn = true, ...settings},
@@ -86,7 +92,11 @@ export function createConverter({conversionData, userLexicon}) {
     const lattice = getLattice(presses, previousWords);
     return lattice.literalArcs[lattice.end] === null
       ? createInvalidConversion(keyRuns)
-      : createConversion(keyRuns, presses, lattice, conversionData.lexicon);
+      : createConversion(
+          {keyRuns, presses, options},
+          lattice,
+          conversionData.lexicon,
+        );
   }
 
   return {

@@ -123,7 +123,7 @@ export function createUserLexicon() {
     const node = syllables
       .map(getFirstSymbol)
       .reduce(ensureChildNode, ROOT_NODE);
-    const word = {hanzi, zhuyin, freq, source, syllables, node};
+    const word = {hanzi, zhuyin, freq, source, syllables, node, listing: null};
     const rhymeKey = getRhymeKey(syllables);
     const bucket = buckets[node];
     if (bucket) {

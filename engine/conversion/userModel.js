@@ -7,24 +7,16 @@
 import {COST_PER_NAT, UNKNOWN_WORD_ID} from './languageModel/languageModel.js';
 import {NO_ENTRY} from './lexicon/bundledLexicon.js';
 
-/** A count within this many standard deviations of its expectation is chance. */
-const NOISE_DEVIATIONS = 1;
-/** An excess of this many commits doubles the probability of a rare word. */
-const SCALE_PRIOR_COUNT = 2;
+/** The pseudo-count on both sides of a word's observed-to-expected ratio. */
+const SCALE_PRIOR_COUNT = 4;
 /** The interpolation weights and pseudo-counts of the user's own frequencies. */
 const UNIGRAM_WEIGHT = 0.05;
 const UNIGRAM_PRIOR_COUNT = 500;
-const BIGRAM_WEIGHT = 0.1;
+const BIGRAM_WEIGHT = 0.3;
 const BIGRAM_PRIOR_COUNT = 3;
 
 function getProbability(cost) {
   return Math.exp(-cost / COST_PER_NAT);
-}
-
-/** How far `count` exceeds a Poisson variable whose mean is `expectedCount`. */
-function getExcessCount(count, expectedCount) {
-  const noise = NOISE_DEVIATIONS * Math.sqrt(expectedCount);
-  return Math.max(0, count - expectedCount - noise);
 }
 
 /**
@@ -38,7 +30,7 @@ export function adaptCost(modelCost, word, successors) {
   if (count !== undefined) {
     const {totalCount} = successors;
     probability +=
-      (BIGRAM_WEIGHT * getExcessCount(count, totalCount * probability)) /
+      (BIGRAM_WEIGHT * Math.max(0, count - totalCount * probability)) /
       (totalCount + BIGRAM_PRIOR_COUNT);
   }
   return probability < 1
@@ -47,33 +39,13 @@ export function adaptCost(modelCost, word, successors) {
 }
 
 export function createUserModel({lexicon, model}, userLexicon) {
-  const listingByUserWord = new WeakMap();
-
-  /** Where the bundled lexicon lists the text and the reading of `userWord`. */
-  function findListing({hanzi, syllables}) {
-    const wordId = lexicon.findWordId(hanzi);
-    if (wordId === UNKNOWN_WORD_ID) {
-      return {wordId, entryIndex: NO_ENTRY};
-    }
-    const entryIndex = lexicon
-      .findHomophones(syllables)
-      .find(
-        index =>
-          lexicon.wordIds[index] === wordId &&
-          lexicon
-            .getSyllables(index, syllables.length)
-            .every((code, position) => code === syllables[position]),
-      );
-    return {wordId, entryIndex: entryIndex ?? NO_ENTRY};
-  }
-
+  /** Looked up on first use, because most of a large dictionary is never matched. */
   function getListing(userWord) {
-    let listing = listingByUserWord.get(userWord);
-    if (!listing) {
-      listing = findListing(userWord);
-      listingByUserWord.set(userWord, listing);
-    }
-    return listing;
+    userWord.listing ??= lexicon.findListing(
+      userWord.hanzi,
+      userWord.syllables,
+    );
+    return userWord.listing;
   }
 
   /** Returns `userWord` as a word of the lattice. */
@@ -94,10 +66,10 @@ export function createUserModel({lexicon, model}, userLexicon) {
       unigramCost: modelCost,
       readingCost:
         entryIndex === NO_ENTRY ? 0 : lexicon.getReadingCost(entryIndex),
-      scale:
-        1 +
-        getExcessCount(freq, expectedCount) /
-          (expectedCount + SCALE_PRIOR_COUNT),
+      scale: Math.max(
+        1,
+        (freq + SCALE_PRIOR_COUNT) / (expectedCount + SCALE_PRIOR_COUNT),
+      ),
       ownProbability:
         (UNIGRAM_WEIGHT * ownFrequency) /
         (totalFrequency + UNIGRAM_PRIOR_COUNT),

@@ -4,6 +4,7 @@
  * a page is worked out only when it is asked for.
  */
 
+import memoizeOne from 'memoize-one';
 import {UNKNOWN_WORD_ID} from '../languageModel/languageModel.js';
 import {INITIALS_TIER, TONELESS_TIER} from '../lattice/toneMatching.js';
 import {getPathArcs, getPathText} from './candidate.js';
@@ -26,6 +27,17 @@ function getPathKey(path, lexicon) {
   const wordId = lexicon.findWordId(text);
   return wordId === UNKNOWN_WORD_ID ? text : wordId;
 }
+
+/** The prefix words stop changing after the first few keys of a composition. */
+const getWordKeys = memoizeOne((...wordLists) => {
+  const keys = new Set();
+  for (const words of wordLists) {
+    for (let index = 0; index < words.length; index++) {
+      keys.add(words[index].match.word.key);
+    }
+  }
+  return keys;
+});
 
 /**
  * Where the best path goes among the ranked `matches`: 0, 1, or -1 for a single
@@ -66,25 +78,27 @@ export function createCandidateList(lattice, lexicon) {
   }
   firstPaths.push(...prefixes);
 
-  const firstKeys = firstPaths.map(path => getPathKey(path, lexicon));
-  const unlistedKeys = new Set(firstKeys);
-  for (const {words} of groups) {
-    for (let index = 0; index < words.length; index++) {
-      unlistedKeys.add(words[index].match.word.key);
+  const paths = [];
+  const listedKeys = new Set();
+
+  function appendPath(path) {
+    const key = getPathKey(path, lexicon);
+    if (!listedKeys.has(key)) {
+      listedKeys.add(key);
+      paths.push(path);
     }
   }
-  const totalCount = unlistedKeys.size;
-  const paths = firstPaths.filter((_, index) =>
-    unlistedKeys.delete(firstKeys[index]),
-  );
+
+  firstPaths.forEach(appendPath);
+  const prefixKeys = getWordKeys(...groups.map(group => group.words));
+  const totalCount =
+    prefixKeys.size +
+    [...listedKeys].filter(key => !prefixKeys.has(key)).length;
   const prefixMatches = mergePrefixGroups(groups);
 
   function getPaths(startIndex, count) {
     while (paths.length < Math.min(startIndex + count, totalCount)) {
-      const match = prefixMatches.next().value;
-      if (unlistedKeys.delete(match.word.key)) {
-        paths.push([match]);
-      }
+      appendPath([prefixMatches.next().value]);
     }
     return paths.slice(startIndex, startIndex + count);
   }

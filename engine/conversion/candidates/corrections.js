@@ -17,14 +17,15 @@ function countSharedWords(path, bestPath) {
 
 /**
  * Returns two lists of paths. `secondSentences` has a close second sentence, if
- * there is one. `prefixes` has the best path up to its most doubtful word, the
- * competing paths up to their last differing word, and the best first word.
+ * there is one. `prefixes` has the best path up to its most doubtful word, its
+ * first word, and the competing paths up to their last differing word.
  */
 export function findCorrections({sentences, bestPath, origin, end}, lexicon) {
   const secondSentences = [];
-  const prefixes = [];
+  const bestPrefixes = [];
+  const otherPrefixes = [];
   if (bestPath.length === 0) {
-    return {secondSentences, prefixes};
+    return {secondSentences, prefixes: []};
   }
   const bestText = getPathText(bestPath, lexicon);
   const texts = new Set();
@@ -50,10 +51,10 @@ export function findCorrections({sentences, bestPath, origin, end}, lexicon) {
     }
     const sharedCount = countSharedWords(path, bestPath);
     if (texts.size === 0 && sharedCount > 1 && sharedCount < bestPath.length) {
-      addPath(prefixes, bestPath.slice(0, sharedCount));
+      addPath(bestPrefixes, bestPath.slice(0, sharedCount));
     }
     if (getPathEnd(path) < end) {
-      addPath(prefixes, path, text);
+      addPath(otherPrefixes, path, text);
     } else if (
       secondSentences.length === 0 &&
       cost < MAX_SECOND_SENTENCE_COST &&
@@ -63,7 +64,7 @@ export function findCorrections({sentences, bestPath, origin, end}, lexicon) {
     }
   }
   if (bestPath.length > 1) {
-    prefixes.push(bestPath.slice(0, 1));
+    bestPrefixes.push(bestPath.slice(0, 1));
   }
-  return {secondSentences, prefixes};
+  return {secondSentences, prefixes: [...bestPrefixes, ...otherPrefixes]};
 }

@@ -1,7 +1,7 @@
 // Next-word prediction: the user's bigrams first, then the bundled model's.
 
+import {createContextState} from '../context.js';
 import {UNKNOWN_WORD_ID} from '../languageModel/languageModel.js';
-import {createContextState} from '../search/hypothesis.js';
 import {sortByCost} from '../search/sortByCost.js';
 
 /** Most frequent first; among equal counts, the last one changed. */

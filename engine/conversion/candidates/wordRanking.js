@@ -1,5 +1,6 @@
 // The order of the words that cover the whole input.
 
+import {isOneSyllable} from '../lattice/literalParse.js';
 import {NO_ENTRY} from '../lexicon/bundledLexicon.js';
 import {encodeReading} from '../lexicon/syllableCode.js';
 import {sortByCost} from '../search/sortByCost.js';
@@ -7,8 +8,8 @@ import {sortByCost} from '../search/sortByCost.js';
 const USER_FREQUENCY_WEIGHT = 2;
 /** Taken from the score of a word that splits a key run or wraps around one. */
 const PRESS_PENALTY = 1;
-/** Taken if some tones are typed and others are not: 植物 for ㄓㄨˋ. */
-const OMITTED_TONE_PENALTY = 2;
+/** Taken from a word that divides one whole syllable: 植物 for ㄓㄨ. */
+const DIVISION_PENALTY = 2;
 /** How many bundled words of a worse tier than the best path's are listed. */
 const MAX_FALLBACK_COUNT = 5;
 /** About 30 uses in the corpus. */
@@ -31,30 +32,32 @@ export function isRareWord({word, span}, lexicon) {
   return span.length > 1 && getScore(word, lexicon) <= MAX_RARE_SCORE;
 }
 
-function getPenalty({span, omittedToneCount}) {
-  return (
-    (span.pressCost > 0 ? PRESS_PENALTY : 0) +
-    (span.hasToneMark && omittedToneCount > 0 ? OMITTED_TONE_PENALTY : 0)
-  );
+function getPenalty({span}, lattice) {
+  if (span.pressCost > 0) {
+    return PRESS_PENALTY;
+  }
+  return span.length > 1 && isOneSyllable(lattice) ? DIVISION_PENALTY : 0;
 }
 
 /** The best path wins a tie, because its cost is the model's exact one. */
-function getRank({match, cost}, bestMatch, lexicon) {
+function getRank({match, cost}, lattice, lexicon) {
   const {word, tier} = match;
-  const score = getScore(word, lexicon) - getPenalty(match);
+  const score = getScore(word, lexicon) - getPenalty(match, lattice);
   const tieBreaker =
-    word.key === bestMatch?.word.key ? 0 : Math.min(cost, MAX_COST - 1);
+    word.key === lattice.bestPath[0]?.word.key
+      ? 0
+      : Math.min(cost, MAX_COST - 1);
   return (
     (tier * MAX_SCORE - Math.min(score, MAX_SCORE / 2)) * MAX_COST + tieBreaker
   );
 }
 
 /** Returns the matches of the whole words by tier, then score, then model cost. */
-export function rankWholeWords({wholeWords, bestPath}, bestTier, lexicon) {
+export function rankWholeWords(lattice, bestTier, lexicon) {
   const matches = sortByCost(
-    wholeWords.map(each => ({
+    lattice.wholeWords.map(each => ({
       match: each.match,
-      cost: getRank(each, bestPath[0], lexicon),
+      cost: getRank(each, lattice, lexicon),
     })),
   ).map(each => each.match);
   const fallbackIndex = matches.findIndex(match => match.tier > bestTier);
@@ -72,7 +75,7 @@ export function getTopRankFrequency(
   {lexicon, userLexicon, userModel},
 ) {
   const syllables = encodeReading({hanzi, zhuyin});
-  const {wordId, entryIndex} = userModel.getListing({hanzi, syllables});
+  const {wordId, entryIndex} = lexicon.findListing(hanzi, syllables);
   const bundledRivals = lexicon
     .findHomophones(syllables)
     .filter(index => lexicon.wordIds[index] !== wordId)

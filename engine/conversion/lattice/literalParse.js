@@ -24,6 +24,10 @@ export function chooseLiteralArc(arcs, literalArcs, origin) {
   return longest;
 }
 
+export function isOneSyllable({literalArcs, origin, end}) {
+  return literalArcs[end].start === origin && !literalArcs[end].isPartial;
+}
+
 /** The arcs of a whole parse, which follows `preferredArcs` where it can. */
 export function traceLiteralArcs({literalArcs, origin, end}, preferredArcs) {
   const arcs = [];

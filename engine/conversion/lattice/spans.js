@@ -7,7 +7,6 @@
 import {NO_NODE} from '../languageModel/ngramTable.js';
 import {ROOT_NODE} from '../lexicon/format.js';
 import {appendRhyme} from '../lexicon/syllableCode.js';
-import {NO_TONE} from './syllableGraph.js';
 
 /**
  * ㄧ is both a syllable and an initial, so a user word of many ㄧ doubles the spans
@@ -27,7 +26,6 @@ export function createEmptySpan(start) {
     rhymeMask: 0,
     pressCost: 0,
     isPartial: false,
-    hasToneMark: false,
     tonedCost: 0,
     tonelessCost: 0,
     initialsCost: 0,
@@ -61,7 +59,6 @@ export function extendSpans(columns, arcs, {lexicon, userLexicon}) {
         rhymeMask: appendRhyme(span.rhymeMask, arc.rhymeMask),
         pressCost: span.pressCost + arc.pressCost,
         isPartial: span.isPartial || arc.isPartial,
-        hasToneMark: span.hasToneMark || arc.tone !== NO_TONE,
         tonedCost: span.tonedCost + arc.tonedCost,
         tonelessCost: span.tonelessCost + arc.tonelessCost,
         initialsCost: span.initialsCost + arc.initialsCost,

@@ -19,8 +19,10 @@ export const UNLIMITED_COST = 2 ** 28;
  * The look-ahead cost is an optimistic share of a word's unigram cost, in 16ths.
  * An abbreviation matches so many words that it is pruned harder.
  */
-const FULL_LOOKAHEAD = 9;
-const PARTIAL_LOOKAHEAD = 12;
+const FULL_LOOKAHEAD = 11;
+const PARTIAL_LOOKAHEAD = 13;
+/** A span with a bundled word this cheap needs no user word to be searched. */
+const FREQUENT_WORD_COST = 1000;
 
 function getLookaheadCost(span, unigramCost) {
   return (
@@ -35,7 +37,6 @@ function createMatch(span, reading, word, lookaheadCost) {
     span,
     word,
     tier,
-    omittedToneCount,
     lookaheadCost,
     tonedCost: span.tonedCost + cost + omittedToneCount * OMITTED_TONE_COST,
     tonelessCost: span.tonelessCost + cost,
@@ -93,7 +94,10 @@ export function createWordLookup(resources, {toneOptional}) {
       span.userNode === NO_NODE
         ? []
         : findUserMatches(span, maxCost, maxUserCount);
-    const userEntryIndexes = matches.map(match => match.word.entryIndex);
+    const userEntryIndexes =
+      matches.length > 0
+        ? new Set(matches.map(match => match.word.entryIndex))
+        : null;
     for (
       let index = findFirstEntry(span);
       index !== NO_ENTRY;
@@ -112,7 +116,7 @@ export function createWordLookup(resources, {toneOptional}) {
       if (
         reading !== null &&
         reading.cost <= costMargin &&
-        !userEntryIndexes.includes(index)
+        !userEntryIndexes?.has(index)
       ) {
         const word = {
           key: wordId,
@@ -138,7 +142,9 @@ export function createWordLookup(resources, {toneOptional}) {
         ? UNLIMITED_COST
         : model.getUnigramCost(wordIds[index]);
     const userWord =
-      span.userNode !== NO_NODE && userLexicon.findWords(span, 1)[0];
+      cost > FREQUENT_WORD_COST &&
+      span.userNode !== NO_NODE &&
+      userLexicon.findWords(span, 1)[0];
     return userWord
       ? Math.min(cost, userModel.describeWord(userWord).unigramCost)
       : cost;

@@ -98,6 +98,31 @@ export function createBundledLexicon(sections) {
     return entryIndexes;
   }
 
+  /** Where a text and its reading are listed: `{wordId, entryIndex}`. */
+  function findListing(hanzi, syllableCodes) {
+    const wordId = findWordId(hanzi);
+    if (wordId === UNKNOWN_WORD_ID) {
+      return {wordId, entryIndex: NO_ENTRY};
+    }
+    const isListing = entryIndex => {
+      const offset = getSyllableOffset(entryIndex, syllableCodes.length);
+      return (
+        wordIds[entryIndex] === wordId &&
+        syllableCodes.every((code, index) => code === syllables[offset + index])
+      );
+    };
+    if (
+      hanzi.length === syllableCodes.length &&
+      isListing(mainEntries[wordId])
+    ) {
+      return {wordId, entryIndex: mainEntries[wordId]};
+    }
+    return {
+      wordId,
+      entryIndex: findHomophones(syllableCodes).find(isListing) ?? NO_ENTRY,
+    };
+  }
+
   return {
     entryStarts,
     rhymeKeys,
@@ -112,5 +137,6 @@ export function createBundledLexicon(sections) {
     getMainReading,
     findWordId,
     findHomophones,
+    findListing,
   };
 }

@@ -126,6 +126,11 @@ export function createDecoder(resources, options) {
       hypotheses = searchColumn(columns, laterSpans, UNLIMITED_COST);
     }
     hypotheses.push(...searchColumn(columns, finalSpans, maxCost));
+    if (origin > 0) {
+      hypotheses = hypotheses.filter(
+        each => tracePath(each, origin).length > 0,
+      );
+    }
     return sortByCost(hypotheses.map(scorer.endSentence));
   }
 

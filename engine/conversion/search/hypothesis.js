@@ -8,7 +8,7 @@
  * - `rivals`: the costlier hypotheses that were recombined into it, or null
  */
 
-import {STATE_LENGTH} from '../languageModel/languageModel.js';
+import {createContextState} from '../context.js';
 import {
   LAST_INITIAL_DISCOUNT,
   START_COSTS,
@@ -40,16 +40,6 @@ function getEndDiscount({previous, match}) {
   return (
     getJointCost(previous, match) - getJointCost(previous, discountedMatch)
   );
-}
-
-/** The language model's state after the hanzi of `previousWords`. */
-export function createContextState(previousWords, {lexicon, model}) {
-  const states = new Int32Array(STATE_LENGTH);
-  model.writeStartState(states, 0);
-  for (const hanzi of previousWords) {
-    model.appendWord(states, 0, lexicon.findWordId(hanzi), states, 0);
-  }
-  return states;
 }
 
 export function createScorer(resources) {

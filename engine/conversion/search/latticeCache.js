@@ -55,12 +55,8 @@ export function createLatticeCache(resources, options) {
     ]);
     const reusable = findReusableLattice(presses, previousWords, context);
     lattice = decodePresses(reusable ?? createLattice(previousWords), presses);
-    // The best path may have changed so that it has no word boundary at the origin.
-    if (
-      lattice.origin > 0 &&
-      lattice.sentences.length > 0 &&
-      lattice.bestPath.length === 0
-    ) {
+    // Later keys may have pruned every path with a word boundary at the origin.
+    if (lattice.origin > 0 && lattice.bestPath.length === 0) {
       lattice = decodePresses(createLattice(previousWords), presses);
     }
     latticeContext = context;

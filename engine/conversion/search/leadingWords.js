@@ -8,7 +8,7 @@ import {sortByCost} from './sortByCost.js';
 const PARTIAL_MATCH_LIMITS = {maxCount: 45, maxUserCount: 10};
 const NO_LIMITS = {maxCount: Infinity, maxUserCount: Infinity};
 /** It leaves out a word whose look-ahead cost is this far above the best word. */
-const PARTIAL_MATCH_WIDTH = 500;
+const PARTIAL_MATCH_WIDTH = 600;
 /** The rarer words of a span are ordered by their unigram cost plus a back-off. */
 const CONTEXT_MATCH_COUNT = 16;
 const BACKOFF_COST = 100;

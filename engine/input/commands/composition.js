@@ -1,5 +1,6 @@
 // The Zhuyin in the phonetic box, with its conversion and its page of candidates.
 
+import {endsWithForeignText} from '../../conversion/context.js';
 import {PAGE_SIZE} from '../inputState.js';
 import {createTransition} from '../transition.js';
 
@@ -18,7 +19,9 @@ export function convertKeyRuns(state, keyRuns, {converter, settings}) {
     abbrevOn: settings.abbrevOn,
     toneOptional: settings.toneOptional,
     singleTapOn: state.composition.isSingleTap,
-    previousWords: state.previousWords,
+    previousWords: endsWithForeignText(state.textBeforeCursor)
+      ? [state.textBeforeCursor]
+      : state.previousWords,
     userWordsOn: !state.isDeviceLocked,
   });
 }

@@ -3,6 +3,8 @@ import {
   parseKeyRuns,
   spellKeyRuns,
 } from '../../support/createTestConverter.js';
+import {createTestKeyboard} from '../../support/createTestKeyboard.js';
+import {spellZhuyin} from '../../support/spellZhuyin.js';
 
 const {convert, getAllCandidates, getAllTexts, getFirstPage, getFirstText} =
   createTestConverter();
@@ -93,6 +95,14 @@ test.each([
   expect(getFirstText('ㄔㄥㄕㄏㄣㄏㄠ', {previousWords: [previousWord]})).toBe(
     expected,
   );
+});
+
+test('converts the word after a number as a unit', async () => {
+  const keyboard = await createTestKeyboard();
+
+  await keyboard.pressKeys(`5 5 ${spellZhuyin('ㄩㄢˊ')}`);
+
+  expect(keyboard.getCandidates()[0]).toBe('元');
 });
 
 test('keeps the later pages of a conversion after other keys are converted', () => {
