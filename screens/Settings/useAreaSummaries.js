@@ -29,7 +29,7 @@ export default function useAreaSummaries() {
         ? 'summary.recording'
         : 'summary.notRecording',
     ),
-    dictionary: t('summary.words', {wordCount}),
+    dictionary: wordCount !== null && t('summary.words', {wordCount}),
     bluetooth: t('summary.bluetooth'),
   };
 }

@@ -26,6 +26,15 @@ test('counts a word as soon as it is learned', async () => {
   expect(screen.getByText('Words: 1')).toBeVisible();
 });
 
+test('offers Backup and restore when the words cannot be counted', async () => {
+  await renderApp('/settings', {
+    prepare: ({platform}) =>
+      platform.userDatabaseFile.simulator.injectFault(() => 'disk I/O error'),
+  });
+
+  expect(screen.getByText('Backup and restore')).toBeVisible();
+});
+
 test('choosing 繁體中文 translates the interface at once', async () => {
   await renderApp('/settings');
 
