@@ -67,7 +67,7 @@ describe('hardware settings', () => {
   test('stores the layout on a keyboard with a digit row', async () => {
     const {getSettings} = await renderKeyScreen('/device', {model: 'QX1000'});
 
-    fireEvent.press(screen.getByText('Standard'));
+    fireEvent.press(screen.getByText('Four rows'));
 
     expect(getSettings().hardwareLayoutId).toBe('dachen');
   });
