@@ -3,6 +3,7 @@ import AppText from '../components/AppText.js';
 import Card from '../components/Card.js';
 import IconButton from '../components/IconButton.js';
 import ListRow from '../components/ListRow.js';
+import LiveRegion from '../components/LiveRegion.js';
 import Sheet from '../components/Sheet.js';
 import {getClipPreview} from '../services/clipboard/clipText.js';
 import useClipboard from '../store/useClipboard.js';
@@ -62,26 +63,28 @@ export default function ClipActionsModal({
         ))}
       </Card>
       {entry.pinned && favourites.length > 1 && (
-        <Card aria-live="polite">
-          <ListRow
-            title={t('actions.position', {
-              position: index + 1,
-              entryCount: favourites.length,
-            })}>
-            <IconButton
-              icon="arrow-upward"
-              label={t('actions.moveUp')}
-              disabled={index === 0}
-              onPress={() => onMove(entry, index - 1)}
-            />
-            <IconButton
-              icon="arrow-downward"
-              label={t('actions.moveDown')}
-              disabled={index === favourites.length - 1}
-              onPress={() => onMove(entry, index + 1)}
-            />
-          </ListRow>
-        </Card>
+        <LiveRegion>
+          <Card>
+            <ListRow
+              title={t('actions.position', {
+                position: index + 1,
+                entryCount: favourites.length,
+              })}>
+              <IconButton
+                icon="arrow-upward"
+                label={t('actions.moveUp')}
+                disabled={index === 0}
+                onPress={() => onMove(entry, index - 1)}
+              />
+              <IconButton
+                icon="arrow-downward"
+                label={t('actions.moveDown')}
+                disabled={index === favourites.length - 1}
+                onPress={() => onMove(entry, index + 1)}
+              />
+            </ListRow>
+          </Card>
+        </LiveRegion>
       )}
     </Sheet>
   );

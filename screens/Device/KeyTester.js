@@ -4,6 +4,7 @@ import Banner from '../../components/Banner.js';
 import Card from '../../components/Card.js';
 import KeyCapture from '../../components/KeyCapture.js';
 import ListRow from '../../components/ListRow.js';
+import LiveRegion from '../../components/LiveRegion.js';
 import {DEBOUNCE_RANGE} from '../../services/settings/schema.js';
 import useSetting from '../../store/useSetting.js';
 import KeyboardPicture from './KeyboardPicture.js';
@@ -47,17 +48,19 @@ export default function KeyTester({initialProfile}) {
           onAction={() => setDebounceMs(suggestedDebounceMs)}
         />
       )}
-      <Card aria-live="polite">
-        {lastPress ? (
-          <KeyReport {...lastPress} />
-        ) : (
-          <ListRow
-            icon="keyboard"
-            title={t('tester.prompt')}
-            description={t('tester.promptHint')}
-          />
-        )}
-      </Card>
+      <LiveRegion>
+        <Card>
+          {lastPress ? (
+            <KeyReport {...lastPress} />
+          ) : (
+            <ListRow
+              icon="keyboard"
+              title={t('tester.prompt')}
+              description={t('tester.promptHint')}
+            />
+          )}
+        </Card>
+      </LiveRegion>
       <KeyboardPicture
         profile={lastPress?.profile ?? initialProfile}
         describeKey={describeKey}
