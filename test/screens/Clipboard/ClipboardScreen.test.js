@@ -1,6 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {createTexts} from '../../services/clipboard/createTestClipboard.js';
 import {renderApp} from '../../support/renderApp.js';
+
+// Reanimated warns about a ScrollView without a native tag.
+jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
 // Lists and toasts update on timers, which would fire outside act().
 jest.useFakeTimers();

@@ -10,6 +10,9 @@ import {
   selectMenuItem,
 } from '../../support/userDataScreens.js';
 
+// Lists and toasts update on timers, which would fire outside act().
+jest.useFakeTimers();
+
 async function importFile(file, words) {
   const {platform} = await renderDictionary(words);
   platform.files.simulator.selectFile(file);

@@ -2,6 +2,9 @@ import {fireEvent, screen, within} from '@testing-library/react-native';
 import {MADOU, POMELO} from '../../support/userData.js';
 import {pressButton, renderDictionary} from '../../support/userDataScreens.js';
 
+// Lists and toasts update on timers, which would fire outside act().
+jest.useFakeTimers();
+
 function changeField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
