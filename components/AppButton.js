@@ -1,4 +1,4 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {PILL_RADIUS, TOUCH_TARGET} from '../assets/constants/dimensions.js';
 import useTheme from '../hooks/useTheme.js';
 import AppText from './AppText.js';
@@ -16,8 +16,6 @@ export default function AppButton({
   label,
   icon,
   variant = 'primary',
-  isLoading = false,
-  disabled,
   style,
   ...touchableProps
 }) {
@@ -27,16 +25,13 @@ export default function AppButton({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isLoading}
-      disabled={disabled || isLoading}
       style={[
         styles.button,
         fillColor && [styles.filled, {backgroundColor: colors[fillColor]}],
         style,
       ]}
       {...touchableProps}>
-      {isLoading && <ActivityIndicator color={colors[labelColor]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={labelColor} />}
+      {icon && <Icon name={icon} size={20} color={labelColor} />}
       <AppText color={labelColor} isBold isCentered style={styles.label}>
         {label}
       </AppText>

@@ -1,15 +1,21 @@
 import {StyleSheet, View} from 'react-native';
+import {SETTING_SCHEMAS} from '../services/settings/schema.js';
 import useSetting from '../store/useSetting.js';
 import ListRow from './ListRow.js';
 import SegmentedControl from './SegmentedControl.js';
 
+/** One segment for each value that the setting's schema lists. */
 export default function SettingSegments({
   settingKey,
   title,
   description,
-  options,
+  formatValue,
 }) {
   const [value, setValue] = useSetting(settingKey);
+  const options = SETTING_SCHEMAS[settingKey].options.map(option => ({
+    value: option,
+    label: formatValue(option),
+  }));
 
   return (
     <View>

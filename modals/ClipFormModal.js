@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import AppButton from '../components/AppButton.js';
 import Sheet from '../components/Sheet.js';
 import TextField from '../components/TextField.js';
@@ -56,7 +55,6 @@ export default function ClipFormModal({isVisible, entry, onClose}) {
         onChangeText={updateDraft}
         error={errorCode && getErrorMessage(errorCode)}
         multiline
-        style={styles.input}
       />
       <AppButton
         label={t('common:save')}
@@ -66,5 +64,3 @@ export default function ClipFormModal({isVisible, entry, onClose}) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({input: {maxHeight: 180}});

@@ -16,10 +16,6 @@ const KEY_SETTING_KEYS = [
 
 export default function InputSettingsScreen() {
   const {t} = useTranslation('inputSettings');
-  const scriptOptions = ['trad', 'simp'].map(value => ({
-    value,
-    label: t(`script.${value}`),
-  }));
 
   function renderSwitch(settingKey) {
     return (
@@ -50,7 +46,7 @@ export default function InputSettingsScreen() {
         <SettingSegments
           settingKey="script"
           title={t('script.title')}
-          options={scriptOptions}
+          formatValue={value => t(`script.${value}`)}
         />
         {renderSwitch('symDelShortcut')}
       </Section>

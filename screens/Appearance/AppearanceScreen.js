@@ -11,8 +11,6 @@ import PresetSection from './PresetSection.js';
 import ResetButton from './ResetButton.js';
 import SoftKeyboardSection from './SoftKeyboardSection.js';
 
-const THEMES = ['light', 'dark', 'system'];
-
 /** In a shorter window the preview has one row of keys. */
 const MIN_FULL_PREVIEW_WINDOW_HEIGHT = 760;
 /** In a shorter window the preview scrolls with the settings. */
@@ -40,7 +38,7 @@ export default function AppearanceScreen() {
             settingKey="theme"
             title={t('theme.title')}
             description={colourScheme && t('theme.appOnly')}
-            options={THEMES.map(value => ({value, label: t(`theme.${value}`)}))}
+            formatValue={value => t(`theme.${value}`)}
           />
         </Card>
         <PresetSection />

@@ -4,7 +4,6 @@ import SettingSegments from '../../components/SettingSegments.js';
 import SettingSwitch from '../../components/SettingSwitch.js';
 import useSettings from '../../store/useSettings.js';
 
-const LAYOUT_IDS = ['dachen26', 'dachen'];
 const SWITCH_KEYS = ['hapticsOn', 'keyPreviewOn'];
 
 export default function SoftKeyboardSection() {
@@ -17,10 +16,7 @@ export default function SoftKeyboardSection() {
         settingKey="softLayoutId"
         title={t('layout.title')}
         description={t(`layout.${softLayoutId}.description`)}
-        options={LAYOUT_IDS.map(value => ({
-          value,
-          label: t(`layout.${value}.name`),
-        }))}
+        formatValue={value => t(`layout.${value}.name`)}
       />
       {SWITCH_KEYS.map(settingKey => (
         <SettingSwitch

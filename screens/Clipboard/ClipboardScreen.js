@@ -109,7 +109,7 @@ export default function ClipboardScreen() {
           key={actions.deletedEntry.id}
           message={t('results.deleted')}
           onUndo={actions.undoDeletion}
-          onTimeout={actions.dismissUndo}
+          onTimeout={actions.discardUndo}
         />
       )}
       {openedEntry && (

@@ -66,7 +66,7 @@ export default function useClipActions() {
     togglePin,
     deleteEntry,
     undoDeletion,
-    dismissUndo: () => setDeletedEntry(null),
+    discardUndo: () => setDeletedEntry(null),
     moveEntry: ({id}, index) => reportError(clipboard.moveFavourite(id, index)),
   };
 }

@@ -11,8 +11,6 @@ import {DEBOUNCE_RANGE} from '../../services/settings/schema.js';
 import HardwareKeyboardGuard from './HardwareKeyboardGuard.js';
 import KeyTester from './KeyTester.js';
 
-const LAYOUT_IDS = ['dachen26', 'dachen'];
-
 export default function HardwareSection({profile}) {
   const {t} = useTranslation('device');
   const [isTesterVisible, setIsTesterVisible] = useState(false);
@@ -39,10 +37,7 @@ export default function HardwareSection({profile}) {
             settingKey="hardwareLayoutId"
             title={t('layout.title')}
             description={t('layout.description')}
-            options={LAYOUT_IDS.map(value => ({
-              value,
-              label: t(`layout.${value}`),
-            }))}
+            formatValue={value => t(`layout.${value}`)}
           />
           <Divider />
         </>

@@ -2,6 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import {parseBinding} from '../../engine/input/devices/bindings.js';
+import {
+  FOUR_ROW_LAYOUT_ID,
+  getHardwareLayoutId,
+} from '../../engine/input/keys/zhuyinKeys.js';
 import useBindingLabel from '../../hooks/useBindingLabel.js';
 import useTheme from '../../hooks/useTheme.js';
 import useSettings from '../../store/useSettings.js';
@@ -15,12 +19,14 @@ export default function SelectionKeyPicture({profile}) {
   const {t} = useTranslation('device');
   const colors = useTheme();
   const formatBinding = useBindingLabel(profile);
-  const hardwareLayoutId = useSettings(state => state.hardwareLayoutId);
+  const layoutId = useSettings(settings =>
+    getHardwareLayoutId({settings, profile}),
+  );
 
   // In the four-row layout the 0 key types ㄢ.
   const isZeroSelecting =
     profile.selectionBindings[0].includes('0') &&
-    !(profile.hasDigitRow && hardwareLayoutId === 'dachen');
+    layoutId !== FOUR_ROW_LAYOUT_ID;
   const primaryBindings = profile.selectionBindings.map(
     ([binding], slotIndex) => ({...parseBinding(binding), slotIndex}),
   );

@@ -11,8 +11,6 @@ import {SENSITIVITY_RANGE} from '../../services/settings/schema.js';
 import useSetting from '../../store/useSetting.js';
 import SwipeTester from './SwipeTester.js';
 
-const GESTURE_AREAS = ['bar', 'keys', 'both'];
-
 export default function GesturesScreen() {
   const {t} = useTranslation('gestures');
   const [gestureOn, setGestureOn] = useSetting('gestureOn');
@@ -41,10 +39,7 @@ export default function GesturesScreen() {
               settingKey="gestureArea"
               title={t('area.title')}
               description={t('area.description')}
-              options={GESTURE_AREAS.map(value => ({
-                value,
-                label: t(`area.${value}`),
-              }))}
+              formatValue={value => t(`area.${value}`)}
             />
           </Section>
         </>

@@ -9,14 +9,11 @@ import Section from '../../components/Section.js';
 import SettingSegments from '../../components/SettingSegments.js';
 import useAreaSummaries from './useAreaSummaries.js';
 
+const LANGUAGE_NAMES = {'zh-TW': '繁體中文', en: 'English'};
+
 export default function SettingsScreen() {
   const {t} = useTranslation('settings');
   const summaries = useAreaSummaries();
-  const languageOptions = [
-    {value: 'system', label: t('language.system')},
-    {value: 'zh-TW', label: '繁體中文'},
-    {value: 'en', label: 'English'},
-  ];
 
   return (
     <Screen isTab title={t('common:tabs.settings')}>
@@ -35,7 +32,7 @@ export default function SettingsScreen() {
         <SettingSegments
           settingKey="language"
           title={t('language.title')}
-          options={languageOptions}
+          formatValue={value => LANGUAGE_NAMES[value] ?? t('language.system')}
         />
         <Divider />
         <ListRow

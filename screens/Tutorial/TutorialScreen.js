@@ -8,6 +8,7 @@ import KeyChart from '../../components/KeyChart/KeyChart.js';
 import ListRow from '../../components/ListRow.js';
 import Screen from '../../components/Screen.js';
 import Section from '../../components/Section.js';
+import {getHardwareLayoutId} from '../../engine/input/keys/zhuyinKeys.js';
 import useDeviceProfile from '../../hooks/useDeviceProfile.js';
 import useInputState from '../../store/useInputState.js';
 import useSettings from '../../store/useSettings.js';
@@ -16,10 +17,12 @@ import SelectionKeys from './SelectionKeys.js';
 export default function TutorialScreen() {
   const {t} = useTranslation('tutorial');
   const {profile, profileName} = useDeviceProfile();
-  const {lessonResults, hardwareLayoutId, softLayoutId} = useSettings();
+  const settings = useSettings();
+  const {lessonResults, softLayoutId} = settings;
   const hasHardwareKeyboard = useInputState(state => state.hasHardwareKeyboard);
-  const phoneLayoutId = profile.hasDigitRow ? hardwareLayoutId : 'dachen26';
-  const layoutId = hasHardwareKeyboard ? phoneLayoutId : softLayoutId;
+  const layoutId = hasHardwareKeyboard
+    ? getHardwareLayoutId({settings, profile})
+    : softLayoutId;
   const completedCount = lessons.filter(({id}) => lessonResults[id]).length;
 
   return (

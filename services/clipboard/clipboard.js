@@ -4,8 +4,6 @@ import {createClipTable} from './clipTable.js';
 import {validateClipText} from './clipText.js';
 import {MAX_FAVOURITE_COUNT} from './limits.js';
 
-export * from './limits.js';
-
 /**
  * Clipboard history and favourites. Each text is stored once, in one of the two.
  * A function that changes them returns null, or else an error code (a key of the

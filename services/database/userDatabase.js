@@ -57,32 +57,19 @@ export async function openUserDatabase({userDatabaseFile, notices}) {
     }
   }
 
-  function recoverFromError(error, failedConnection) {
-    if (isCorruptionError(error) && failedConnection === connection) {
-      replaceCorruptFile();
-      // Deferred, because the failed statement's caller may be a listener.
-      Promise.resolve().then(() =>
-        resetListeners.forEach(listener => listener()),
-      );
-    }
-  }
-
   function withRecovery(operation) {
     const usedConnection = connection;
     try {
       return operation();
     } catch (error) {
-      recoverFromError(error, usedConnection);
-      throw error;
-    }
-  }
-
-  async function getAllAsync(sql, parameters = []) {
-    const usedConnection = connection;
-    try {
-      return await connection.getAllAsync(sql, parameters);
-    } catch (error) {
-      recoverFromError(error, usedConnection);
+      // In a transaction, the failed statement has already replaced the connection.
+      if (isCorruptionError(error) && usedConnection === connection) {
+        replaceCorruptFile();
+        // Deferred, because the failed statement's caller may be a listener.
+        Promise.resolve().then(() =>
+          resetListeners.forEach(listener => listener()),
+        );
+      }
       throw error;
     }
   }
@@ -92,7 +79,7 @@ export async function openUserDatabase({userDatabaseFile, notices}) {
    * while neither the keyboard nor an Activity is shown.
    */
   async function yieldToEvents() {
-    await Promise.allSettled([getAllAsync('SELECT 1')]);
+    await Promise.allSettled([connection.getAllAsync('SELECT 1', [])]);
   }
 
   /** Calls `listener` after a corrupt file was replaced by an empty one. */
@@ -121,7 +108,6 @@ export async function openUserDatabase({userDatabaseFile, notices}) {
       withRecovery(() => runTransaction(connection, task)),
     closeSync: () => connection.closeSync(),
     isPersistent: () => !isInMemory,
-    getAllAsync,
     yieldToEvents,
     subscribeToReset,
   };
