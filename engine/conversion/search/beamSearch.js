@@ -16,9 +16,9 @@ const MAX_SPAN_COUNT = 12;
 const SPAN_WIDTH = 750;
 const FULL_MATCH_LIMITS = {maxCount: 28, maxUserCount: 6};
 const PARTIAL_MATCH_LIMITS = {maxCount: 20, maxUserCount: 2};
-const MAX_ESTIMATE_COUNT = 20;
+const MAX_ESTIMATE_COUNT = 16;
 const ESTIMATE_WIDTH = 750;
-const BEAM_SIZE = 10;
+const BEAM_SIZE = 8;
 const BEAM_WIDTH = 650;
 
 /** The model gives every continuation of two such hypotheses nearly the same cost. */
