@@ -9,6 +9,12 @@ async function openFavourites(page) {
       ['甲', '乙', '丙'].forEach(services.clipboard.addFavourite),
   });
   await page.getByRole('radio', {name: 'Favourites'}).click();
+  // The list ignores drags until it has positioned its rows, 100 ms after it mounts.
+  await page
+    .locator('[style*="position: absolute"]')
+    .getByTestId('dragHandle')
+    .first()
+    .waitFor();
   return {...controls, rows: page.getByTestId('clipPreview')};
 }
 
