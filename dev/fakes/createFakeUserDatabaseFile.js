@@ -2,7 +2,7 @@ import {createSqlJsDatabase} from './createSqlJsDatabase.js';
 
 /** SQLite's own messages for SQLITE_FULL and SQLITE_CORRUPT. */
 export const DISK_FULL_MESSAGE = 'database or disk is full';
-export const CORRUPTION_MESSAGE = 'database disk image is malformed';
+const CORRUPTION_MESSAGE = 'database disk image is malformed';
 
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP|ALTER)\b/;
 const CHANGE_DEBOUNCE_MS = 50;

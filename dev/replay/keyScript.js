@@ -2,7 +2,7 @@
 
 import keyTables from '../../assets/data/keyTables.json' with {type: 'json'};
 
-const KEY_INTERVAL_MS = 100;
+export const KEY_INTERVAL_MS = 100;
 
 const WAIT_PATTERN = /^wait:(\d+)$/;
 const CHORD_PATTERN = /^((?:\w+\+)*)(.+)$/;

@@ -1,9 +1,4 @@
-// A key run is one position of the phonetic box. It keeps the key's symbols and
-// the press count, so that the converter can try other splits of the presses.
-
-export function createKeyRun(keySymbols) {
-  return {symbol: keySymbols[0], keySymbols, pressCount: 1};
-}
+import {createKeyRun} from '../zhuyin/keyRun.js';
 
 /** A tap is `{layoutKey, eventTime}`. `previousTap` is null after any other key. */
 export function isMultiTap(previousTap, {layoutKey, eventTime}, multiTapMs) {
@@ -26,9 +21,5 @@ export function endMultiTap(state) {
 /** Replaces the last run's symbol with the other symbol of its key. */
 export function cycleLastKeyRun(keyRuns) {
   const {keySymbols, pressCount} = keyRuns[keyRuns.length - 1];
-  const symbol = keySymbols[pressCount % keySymbols.length];
-  return [
-    ...keyRuns.slice(0, -1),
-    {symbol, keySymbols, pressCount: pressCount + 1},
-  ];
+  return [...keyRuns.slice(0, -1), createKeyRun(keySymbols, pressCount + 1)];
 }

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import Touchable from '../../components/Touchable.js';
 import useServices from '../../hooks/useServices.js';
 import useInputState from '../../store/useInputState.js';
+import {ICON_BUTTON_WIDTH} from '../controls/StripButton.js';
 import KeyboardText from '../text/KeyboardText.js';
 
 /** Shows the language and switches it. A long press offers the other input methods. */
@@ -35,6 +36,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'stretch',
     justifyContent: 'center',
-    width: 42,
+    width: ICON_BUTTON_WIDTH,
   },
 });

@@ -1,17 +1,8 @@
+import {createKeyPress} from '../../engine/input/commands/host.js';
 import {KEY_CODES} from '../../engine/input/devices/keyCodes.js';
-import {describeField} from '../../engine/input/field.js';
+import {describeField, IME_MASK_ACTION} from '../../engine/input/field.js';
 
-const IME_MASK_ACTION = 0xff;
 const IME_ACTION_SEND = 4;
-
-function createKeyPress(keyCode) {
-  return ['down', 'up'].map(action => ({
-    type: 'sendKeyEvent',
-    keyCode,
-    action,
-    metaState: 0,
-  }));
-}
 
 /** Commands for the focused field. Each resolves false if the focus has moved. */
 export function createEditorCommands({getSession, applyOperations}) {

@@ -2,7 +2,8 @@ import fs from 'node:fs';
 import {openConversionData} from '../../engine/conversion/conversionData.js';
 import {createConverter} from '../../engine/conversion/converter.js';
 import {createUserLexicon} from '../../engine/conversion/userLexicon.js';
-import {createKeyRun, cycleLastKeyRun} from '../../engine/input/multiTap.js';
+import {cycleLastKeyRun} from '../../engine/input/multiTap.js';
+import {createKeyRun} from '../../engine/zhuyin/keyRun.js';
 import {
   findLayoutKey,
   findSymbolKey,

@@ -6,6 +6,7 @@
  * also be read as several symbols: U U U is ㄧ in the box, and ㄧㄚ in 家.
  */
 
+import {createKeyRun} from '../../zhuyin/keyRun.js';
 import {isZhuyinSymbol} from '../../zhuyin/symbols.js';
 
 /** A longer run is read only as the symbol that the box shows. */
@@ -39,11 +40,6 @@ export function isSamePress(first, second) {
     first.keySymbols[0] === second.keySymbols[0] &&
     first.keySymbols[1] === second.keySymbols[1]
   );
-}
-
-function createKeyRun(keySymbols, pressCount) {
-  const symbol = keySymbols[(pressCount - 1) % keySymbols.length];
-  return {symbol, keySymbols, pressCount};
 }
 
 /** The key runs that are left when the first `pressIndex` presses are used. */

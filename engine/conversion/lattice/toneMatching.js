@@ -9,8 +9,8 @@ import {
 import {NO_TONE} from './syllableGraph.js';
 
 /** The lookup order. A word is in the highest tier of any of its syllables. */
-export const EXACT_TIER = 0;
-export const NEUTRAL_TONE_TIER = 1;
+const EXACT_TIER = 0;
+const NEUTRAL_TONE_TIER = 1;
 export const TONELESS_TIER = 2;
 export const INITIALS_TIER = 3;
 

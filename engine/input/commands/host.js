@@ -11,7 +11,7 @@ function createKeyEffect(keyCode, action, metaState) {
   return {type: 'sendKeyEvent', keyCode, action, metaState};
 }
 
-function createKeyPress(keyCode, metaState = 0) {
+export function createKeyPress(keyCode, metaState = 0) {
   return [
     createKeyEffect(keyCode, 'down', metaState),
     createKeyEffect(keyCode, 'up', metaState),

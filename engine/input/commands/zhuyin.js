@@ -1,9 +1,10 @@
 // Adds Zhuyin key presses to the composition.
 
 import {MAX_KEY_RUN_COUNT} from '../../conversion/converter.js';
+import {createKeyRun} from '../../zhuyin/keyRun.js';
 import {FIRST_TONE, isToneMark} from '../../zhuyin/symbols.js';
 import {NO_PREDICTIONS} from '../inputState.js';
-import {createKeyRun, cycleLastKeyRun, isMultiTap} from '../multiTap.js';
+import {cycleLastKeyRun, isMultiTap} from '../multiTap.js';
 import {chainTransition, createTransition} from '../transition.js';
 import {commitSymbols, commitWords} from './commit.js';
 import {convertKeyRuns, EMPTY_COMPOSITION, setKeyRuns} from './composition.js';
